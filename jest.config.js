@@ -1,0 +1,27 @@
+const transformIgnorePatterns = [
+  '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@tamagui|@shopify/flash-list|lucide-react-native|d3-|internmap))',
+];
+
+const phone = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch,
+  transformIgnorePatterns,
+  transform: { '\\.mjs$': 'babel-jest' },
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['<rootDir>/dev/tests/support/nativeModules.ts'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    // jest-expo's fetch reaches no socket, so all that draws nothing runs under plain Node.
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts'],
+      transformIgnorePatterns,
+    },
+    phone('ios', ['**/*.test.tsx']),
+  ],
+};

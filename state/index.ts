@@ -1,0 +1,13 @@
+export type { PageOptions, ScopeFinding, ServerReader } from '@midwatch/client';
+export * from './ads';
+export * from './browse';
+export * from './health';
+export * from './lock';
+export * from './queues';
+export * from './runs';
+export * from './runtime';
+export * from './servers';
+export * from './settings';
+export * from './storage';
+export * from './tier';
+export * from './writes';

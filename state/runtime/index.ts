@@ -1,0 +1,4 @@
+export * from './presence';
+export * from './runtime';
+export * from './RuntimeProvider';
+export type * from './services';

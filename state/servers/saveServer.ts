@@ -1,0 +1,103 @@
+import type { Server } from '@midwatch/core';
+import { nanoid } from 'nanoid/non-secure';
+import type { Runtime } from '../runtime';
+import { settingsOf } from '../settings';
+import { removeRecordsUnder, writeRecord } from '../storage';
+import { discardKey, storeKey } from './keys';
+import { installationKey, installationRecord, serverKey, serverRecord } from './ownership';
+import { SERVER_RECORD, serversOf } from './serverList';
+
+export type ServerDetails = Pick<Server, 'name' | 'kind' | 'endpoint' | 'projectId'>;
+
+const ID_LENGTH = 12;
+
+/** Stores the server with its key, or rejects and stores neither. */
+export async function addServer(
+  runtime: Runtime,
+  details: ServerDetails,
+  key: string,
+): Promise<Server> {
+  const servers = serversOf(runtime);
+  return withStoredKey(runtime, key, (keyRef) => {
+    // Age decides which servers the free tier opens, so a clock set back must not jump the line.
+    const createdAt = Math.max(Date.now(), (servers.getState().at(-1)?.createdAt ?? 0) + 1);
+    const server = writeServer(runtime, details, { id: nanoid(ID_LENGTH), keyRef, createdAt });
+    servers.setState((known) => [...known, server], true);
+    return server;
+  });
+}
+
+/** With no `key` the saved one is kept. A changed endpoint or project gives a new ID. */
+export async function editServer(
+  runtime: Runtime,
+  old: Server,
+  details: ServerDetails,
+  key: string | null,
+): Promise<Server> {
+  const moved = details.endpoint !== old.endpoint || details.projectId !== old.projectId;
+  const id = moved ? nanoid(ID_LENGTH) : old.id;
+  const write = (keyRef: string): Server =>
+    writeServer(runtime, details, { id, keyRef, createdAt: old.createdAt });
+  const server = key === null ? write(old.keyRef) : await withStoredKey(runtime, key, write);
+
+  serversOf(runtime).setState(
+    (known) => known.map((other) => (other.id === old.id ? server : other)),
+    true,
+  );
+  if (moved) forget(runtime, old);
+  else if (key !== null || server.kind !== old.kind) {
+    void runtime.queryClient.invalidateQueries({ queryKey: serverKey(id) });
+  }
+  if (key !== null) await discardKey(runtime, old.keyRef);
+  return server;
+}
+
+export async function removeServer(runtime: Runtime, server: Server): Promise<void> {
+  runtime.services.storage.remove(serverRecord(server.id, SERVER_RECORD));
+  serversOf(runtime).setState((known) => known.filter((other) => other.id !== server.id), true);
+  forget(runtime, server);
+  await discardKey(runtime, server.keyRef);
+}
+
+function writeServer(
+  runtime: Runtime,
+  { name, kind, endpoint, projectId }: ServerDetails,
+  identity: Omit<Server, keyof ServerDetails>,
+): Server {
+  // Named fields only: a form's values also hold the key.
+  const server = { ...identity, name, kind, endpoint, projectId };
+  writeRecord(runtime, serverRecord(server.id, SERVER_RECORD), server);
+  return server;
+}
+
+async function withStoredKey(
+  runtime: Runtime,
+  key: string,
+  save: (keyRef: string) => Server,
+): Promise<Server> {
+  const keyRef = await storeKey(runtime, key);
+  try {
+    return save(keyRef);
+  } catch (error) {
+    await discardKey(runtime, keyRef);
+    throw error;
+  }
+}
+
+/** Drops all that was stored or cached for a server that has left the list. */
+function forget(runtime: Runtime, server: Server): void {
+  const settings = settingsOf(runtime);
+  if (settings.getState().activeServerId === server.id) settings.setState({ activeServerId: null });
+
+  runtime.queryClient.removeQueries({ queryKey: serverKey(server.id) });
+  removeRecordsUnder(runtime, serverRecord(server.id, ''));
+
+  if (
+    serversOf(runtime)
+      .getState()
+      .some((other) => other.endpoint === server.endpoint)
+  )
+    return;
+  runtime.queryClient.removeQueries({ queryKey: installationKey(server) });
+  removeRecordsUnder(runtime, installationRecord(server, ''));
+}
