@@ -1,1 +1,1 @@
-export {};
+export { recordQueueDepths, updateQueueHistories } from './history';
