@@ -1,0 +1,10 @@
+export * from './data/gauges';
+export * from './data/noise';
+export * from './data/projects';
+export * from './data/runs';
+export * from './network';
+export { VERSIONS, type Version } from './protocol';
+export { PASSWORD_HASH } from './routes/users';
+export * from './standIn';
+export * from './state';
+export type { Fetch } from './wire';

@@ -1,0 +1,34 @@
+import type { JsonValue } from '@midwatch/core';
+import type { ContentfulStatusCode } from 'hono/utils/http-status';
+
+import type { AppContext } from './context';
+import { ApiError } from './errors';
+import { atLeast, reportedVersion } from './versions';
+
+export const JSON_TYPE = { 'Content-Type': 'application/json; charset=UTF-8' };
+
+/** Unlike `c.json`, it keeps 64-bit integers. */
+export function reply(
+  c: AppContext,
+  body: JsonValue,
+  status: ContentfulStatusCode = 200,
+): Response {
+  return c.body(JSON.stringify(body), status, JSON_TYPE);
+}
+
+export function errorReply(c: AppContext, { message, status, type }: ApiError): Response {
+  return reply(c, { message, code: status, type, version: reportedVersion(c.env.version) }, status);
+}
+
+export function routeNotFound(c: AppContext): Response {
+  const { version } = c.env;
+  const htmlSince = c.req.path.startsWith('/v1') ? '1.9.5' : '1.7.0';
+  return version !== 'cloud' && atLeast(version, htmlSince)
+    ? c.html('<!DOCTYPE html><html><title>404</title><body>Page not found</body></html>', 404)
+    : errorReply(c, new ApiError(404, 'general_route_not_found', 'Route not found.'));
+}
+
+/** A time as Appwrite writes it: 2027-01-07T19:21:12.594+00:00. */
+export function wireTime(time: number): string {
+  return new Date(time).toISOString().replace('Z', '+00:00');
+}
