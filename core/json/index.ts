@@ -1,1 +1,2 @@
-export {};
+export * from './parseJson';
+export * from './stringifyJson';
