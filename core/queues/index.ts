@@ -1,5 +1,7 @@
 export * from './catalog';
+export * from './commands';
 export * from './failedJobs';
 export { addQueueSample, type QueueSample, type QueueSamples, splitAtGaps } from './history';
 export * from './packing';
-export type * from './report';
+export * from './reading';
+export * from './report';
