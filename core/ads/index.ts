@@ -1,1 +1,2 @@
-export {};
+export * from './machine';
+export * from './slot';

@@ -9,8 +9,10 @@ export interface Allowance {
   adFree: boolean;
 }
 
+export const UPGRADE_REASONS = ['servers', 'lapsed', 'writeMode', 'filters', 'ads'] as const;
+
 /** The limit that sent the user to Upgrade. */
-export type UpgradeReason = 'servers' | 'lapsed' | 'writeMode' | 'filters' | 'ads';
+export type UpgradeReason = (typeof UPGRADE_REASONS)[number];
 
 const FREE: Allowance = {
   servers: 2,

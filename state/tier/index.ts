@@ -1,2 +1,4 @@
 export * from './allowance';
 export type * from './Billing';
+export * from './checkout';
+export { checkTier, watchTier } from './tier';
