@@ -1,4 +1,4 @@
-import type { JsonValue } from '@midwatch/core';
+import { parseJson, type JsonValue } from '@midwatch/core';
 import { z } from 'zod';
 
 import type { AppContext } from './context';
@@ -20,7 +20,7 @@ const TAKES_MANY_VALUES = /^(equal|contains)$/;
 
 function parseQuery(text: string): Query {
   try {
-    return querySchema.parse(JSON.parse(text));
+    return querySchema.parse(parseJson(text));
   } catch {
     throw invalidQuery('Syntax error');
   }

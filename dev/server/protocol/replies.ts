@@ -1,4 +1,4 @@
-import type { JsonValue } from '@midwatch/core';
+import { stringifyJson, type JsonValue } from '@midwatch/core';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 
 import type { AppContext } from './context';
@@ -13,7 +13,7 @@ export function reply(
   body: JsonValue,
   status: ContentfulStatusCode = 200,
 ): Response {
-  return c.body(JSON.stringify(body), status, JSON_TYPE);
+  return c.body(stringifyJson(body), status, JSON_TYPE);
 }
 
 export function errorReply(c: AppContext, { message, status, type }: ApiError): Response {
