@@ -2,6 +2,7 @@ import { SECOND } from '@midwatch/core';
 import { Hono } from 'hono';
 import { getPath } from 'hono/utils/url';
 
+import { databaseRoutes } from './databases';
 import { ApiError, atLeast, errorReply, routeNotFound, type AppEnv } from './protocol';
 import { functionRoutes } from './routes/functions';
 import { healthRoutes } from './routes/health';
@@ -27,6 +28,7 @@ export const app = new Hono<AppEnv>({ getPath: routedPath })
     return next();
   })
   .route('/v1/health', healthRoutes)
+  .route('/v1', databaseRoutes)
   .route('/v1/functions', functionRoutes)
   .route('/v1/storage/buckets', bucketRoutes)
   .route('/v1/users', userRoutes)

@@ -2,6 +2,7 @@ export * from './data/gauges';
 export * from './data/noise';
 export * from './data/projects';
 export * from './data/runs';
+export * from './databases';
 export * from './network';
 export { VERSIONS, type Version } from './protocol';
 export { PASSWORD_HASH } from './routes/users';

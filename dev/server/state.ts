@@ -8,6 +8,7 @@ import type {
   User,
 } from '@midwatch/core';
 
+import type { Databases } from './databases/store';
 import type { Version } from './protocol/versions';
 
 /** A fixed count, or one that moves with time. */
@@ -32,6 +33,8 @@ export interface KeyRecord {
 export interface Project {
   /** By secret. */
   keys: Record<string, KeyRecord>;
+  /** From `createDatabases`. */
+  databases: Databases;
   functions: FunctionRecord[];
   buckets: BucketRecord[];
   users: User[];

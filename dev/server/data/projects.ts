@@ -28,6 +28,7 @@ export function scopesWithout(...omitted: string[]): string[] {
 export function makeProject(contents?: Partial<Project>): Project {
   return {
     keys: { [TEST_KEY]: { scopes: ALL_SCOPES } },
+    databases: [],
     functions: [],
     buckets: [],
     users: [],
