@@ -1,0 +1,100 @@
+import { failureOf, ServerError, stringifyJson } from '@midwatch/core';
+import type { z } from 'zod';
+import type { Transport } from '../http/transport';
+import type { CallOptions, Connection, WriteOptions } from '../ServerClient';
+import { type Answer, bodyOf, toAnswer } from './answers';
+import { type ApiRequest, targetOf } from './requests';
+import type { Installation, SharedState } from './sharedState';
+
+type SendOptions = CallOptions & Partial<WriteOptions>;
+
+/** One project's way to its server. Every request leaves through `ask`. */
+export interface Api {
+  hostname: string;
+  installation: Installation;
+  /** Resolves with any reply, a refusal included. */
+  ask(request: ApiRequest, options?: SendOptions): Promise<Answer>;
+  read<Body>(request: ApiRequest, schema: z.ZodType<Body>, options?: SendOptions): Promise<Body>;
+}
+
+interface ApiSetup extends SharedState {
+  transport: Transport;
+  allowLoopbackHttp: boolean;
+}
+
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+const HEADER_VALUE = /^[!-~]+$/;
+
+/** Requests that left together time out together. Their caller gets this long to drop the rest. */
+const REST_AFTER_TIMEOUT_MS = 200;
+
+export function createApi(connection: Connection, setup: ApiSetup): Api {
+  const { endpoint, projectId } = connection;
+  const { transport, host, installation, projectPause } = setup;
+  const { protocol, hostname } = new URL(endpoint);
+  const secure = protocol === 'https:' || (setup.allowLoopbackHttp && LOOPBACK.test(hostname));
+
+  async function usableKey(): Promise<string> {
+    if (!HEADER_VALUE.test(projectId)) throw new ServerError({ kind: 'projectNotFound' });
+    const key = await connection.readKey().catch(() => null);
+    if (!key) throw new ServerError({ kind: 'keyMissing' });
+    if (!HEADER_VALUE.test(key)) throw new ServerError({ kind: 'keyRejected' });
+    return key;
+  }
+
+  function checkMayLeave(signal?: AbortSignal): void {
+    if (!secure) throw new ServerError({ kind: 'insecure' });
+    if (signal?.aborted) throw new ServerError({ kind: 'cancelled' });
+    const retryAfterMs = Math.max(host.pause.remainingMs(), projectPause.remainingMs());
+    if (retryAfterMs > 0) throw new ServerError({ kind: 'rateLimited', retryAfterMs });
+  }
+
+  async function send(request: ApiRequest, { signal, beforeSend }: SendOptions): Promise<Answer> {
+    const url = endpoint + targetOf(request);
+    const body = request.body && stringifyJson(request.body);
+    const key = request.anonymous ? null : await usableKey();
+    const headers = {
+      ...request.headers,
+      ...(body && { 'Content-Type': 'application/json' }),
+      ...(key && {
+        'X-Appwrite-Project': projectId,
+        'X-Appwrite-Key': key,
+        // Later servers convert their replies down to this shape.
+        'X-Appwrite-Response-Format': '1.8.0',
+      }),
+    };
+
+    checkMayLeave(signal);
+    beforeSend?.();
+    const reply = await transport({ method: request.method ?? 'GET', url, headers, body, signal });
+
+    const answer = toAnswer(reply, key ? [key] : []);
+    if (!answer.failure) installation.lastSuccessAt = Date.now();
+    else if (answer.failure.retryAfterMs) {
+      // Appwrite limits one project. A proxy limits all that this phone sends to the host.
+      (answer.errorType ? projectPause : host.pause).start(answer.failure.retryAfterMs);
+    }
+    return answer;
+  }
+
+  async function ask(request: ApiRequest, options: SendOptions = {}): Promise<Answer> {
+    checkMayLeave(options.signal);
+    if (!options.lane) return send(request, options);
+
+    await host.slots.take(options.lane, options.signal);
+    const answer = send(request, options);
+    answer.then(host.slots.release, (error) => {
+      if (failureOf(error).kind === 'timeout')
+        setTimeout(host.slots.release, REST_AFTER_TIMEOUT_MS);
+      else host.slots.release();
+    });
+    return answer;
+  }
+
+  return {
+    hostname,
+    installation,
+    ask,
+    read: async (request, schema, options) => bodyOf(await ask(request, options), schema),
+  };
+}

@@ -1,0 +1,39 @@
+import { createTransport, type Fetch } from '../http/transport';
+import type { MakeClient } from '../ServerClient';
+import { accessCalls } from './access';
+import { createApi } from './api';
+import { databaseCalls } from './databases';
+import { functionCalls } from './functions';
+import { healthCalls } from './health';
+import { queueCalls } from './queues';
+import { createSharedState } from './sharedState';
+import { storageCalls } from './storage';
+import { userCalls } from './users';
+import { writeCalls } from './writes';
+
+interface ClientSetup {
+  /** It must honour `redirect: 'manual'`, as expo/fetch does and React Native's own does not. */
+  fetch: Fetch;
+  /** Whether plain HTTP may be sent to this very machine. */
+  allowLoopbackHttp: boolean;
+}
+
+/** Clients from one maker share each host's slots, and what has been learnt about it. */
+export function createAppwriteClients({ fetch, allowLoopbackHttp }: ClientSetup): MakeClient {
+  const transport = createTransport(fetch);
+  const sharedWith = createSharedState();
+
+  return (connection) => {
+    const api = createApi(connection, { ...sharedWith(connection), transport, allowLoopbackHttp });
+    return {
+      ...accessCalls(api),
+      ...healthCalls(api),
+      ...queueCalls(api),
+      ...functionCalls(api),
+      ...databaseCalls(api),
+      ...storageCalls(api),
+      ...userCalls(api),
+      ...writeCalls(api),
+    };
+  };
+}

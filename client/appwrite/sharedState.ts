@@ -1,0 +1,40 @@
+import { createPause, type Pause } from '../http/rateLimit';
+import { createSlots, type Slots } from '../http/slots';
+import type { Connection } from '../ServerClient';
+
+/** What has been learnt about one endpoint, whichever of its projects asked. */
+export interface Installation {
+  version?: string;
+  /** A ping on its way, which background calls wait for rather than send another. */
+  awaitedVersion?: Promise<{ version: string }>;
+  lastSuccessAt?: number;
+  /** By route. Holds only those that some versions lack. */
+  hasRoute: Map<string, boolean>;
+}
+
+export interface SharedState {
+  host: { slots: Slots; pause: Pause };
+  installation: Installation;
+  projectPause: Pause;
+}
+
+/** Clients come and go with their server's record. This lasts until the next launch. */
+export function createSharedState(): (connection: Connection) => SharedState {
+  const hostAt = oneEach(() => ({ slots: createSlots(), pause: createPause() }));
+  const installationAt = oneEach((): Installation => ({ hasRoute: new Map() }));
+  const pauseOf = oneEach(createPause);
+  return ({ endpoint, projectId }) => ({
+    host: hostAt(new URL(endpoint).host),
+    installation: installationAt(endpoint),
+    projectPause: pauseOf(`${endpoint} ${projectId}`),
+  });
+}
+
+function oneEach<Value>(make: () => Value): (name: string) => Value {
+  const made = new Map<string, Value>();
+  return (name) => {
+    const value = made.get(name) ?? make();
+    made.set(name, value);
+    return value;
+  };
+}

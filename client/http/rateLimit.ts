@@ -1,0 +1,38 @@
+import { HOUR, MINUTE, SECOND } from '@midwatch/core';
+import type { HttpReply } from './transport';
+
+const WAIT_IF_NOT_TOLD = MINUTE;
+const LONGEST_WAIT = HOUR;
+
+/** How long a 429 asks us to wait. A stated time is read against the server's own clock. */
+export function requestedWaitMs({ headers }: HttpReply): number {
+  const { date = '', 'retry-after': retryAfter, 'x-ratelimit-reset': resetAt } = headers;
+  const serverNow = Date.parse(date) || Date.now();
+  const told = [
+    Number(retryAfter) * SECOND,
+    Date.parse(retryAfter ?? '') - serverNow,
+    Number(resetAt) * SECOND - serverNow,
+  ].find((wait) => wait >= 0);
+  return Math.min(told ?? WAIT_IF_NOT_TOLD, LONGEST_WAIT);
+}
+
+export interface Pause {
+  start(waitMs: number): void;
+  remainingMs(): number;
+}
+
+export function createPause(): Pause {
+  let from = 0;
+  let until = 0;
+  return {
+    start(waitMs) {
+      from = Date.now();
+      until = from + waitMs;
+    },
+    remainingMs() {
+      const now = Date.now();
+      // A clock set back must not silence a server for longer than it asked.
+      return now < from ? 0 : Math.max(0, until - now);
+    },
+  };
+}
