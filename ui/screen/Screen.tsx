@@ -1,0 +1,71 @@
+import { styled, View } from '@tamagui/core';
+import type { ReactNode } from 'react';
+import { RefreshControl, ScrollView, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePullToRefresh } from '../lists/usePullToRefresh';
+import { Text } from '../text/Text';
+import { SPACE } from '../theme/theme';
+
+export const Screen = styled(View, { flex: 1, backgroundColor: 'background' });
+
+/** The padding of whatever scrolls on a screen, clear of the home bar. */
+export function useContentPadding(): ViewStyle {
+  const { bottom } = useSafeAreaInsets();
+  return { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.xl + bottom };
+}
+
+interface ScrollBodyProps {
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** A screen's scrolling content, with a gap between its children. */
+export function ScrollBody({ onRefresh, children }: ScrollBodyProps): ReactNode {
+  const pull = usePullToRefresh(onRefresh);
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={onRefresh && <RefreshControl {...pull} />}
+      contentContainerStyle={[useContentPadding(), { gap: SPACE.md, flexGrow: 1 }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Buttons that stay put under the scrolling content. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      gap="sm"
+      paddingHorizontal="lg"
+      paddingTop="sm"
+      paddingBottom={Math.max(bottom, SPACE.lg)}
+    >
+      {children}
+    </View>
+  );
+}
+
+interface ScreenTitleProps {
+  title: string;
+  subtitle?: string;
+  /** At the title's trailing edge, such as a Badge. */
+  children?: ReactNode;
+}
+
+export function ScreenTitle({ title, subtitle, children }: ScreenTitleProps): ReactNode {
+  return (
+    <View gap={2}>
+      <View flexDirection="row" alignItems="center" gap="sm">
+        <Text variant="title" role="heading" aria-level={1} flex={1} numberOfLines={3}>
+          {title}
+        </Text>
+        {children}
+      </View>
+      {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+    </View>
+  );
+}

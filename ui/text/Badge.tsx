@@ -1,0 +1,32 @@
+import { View } from '@tamagui/core';
+import type { ReactNode } from 'react';
+import type { Tone } from '../theme/theme';
+import { type Glyph, Icon } from './Icon';
+import { Text } from './Text';
+
+interface BadgeProps {
+  label: string;
+  tone: Tone;
+  icon?: Glyph;
+  /** Set on the word alone. */
+  testID?: string;
+}
+
+export function Badge({ label, tone, icon, testID }: BadgeProps): ReactNode {
+  return (
+    <View
+      flexDirection="row"
+      alignItems="center"
+      gap="xs"
+      paddingHorizontal={10}
+      paddingVertical={3}
+      borderRadius="round"
+      backgroundColor={`${tone}Tint`}
+    >
+      {icon && <Icon glyph={icon} color={tone} size={14} />}
+      <Text variant="label" color={tone} testID={testID}>
+        {label}
+      </Text>
+    </View>
+  );
+}

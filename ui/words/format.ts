@@ -1,0 +1,57 @@
+import { t } from './strings';
+
+/** An Intl format is slow to make, so each is made once, when first needed. */
+function once<Value>(make: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= make());
+}
+
+function timeFormat(options: Intl.DateTimeFormatOptions): (at: number) => string {
+  const format = once(() => new Intl.DateTimeFormat('en-GB', options));
+  return (at) => format().format(at);
+}
+
+const CLOCK = { hour: '2-digit', minute: '2-digit' } as const;
+const DAY_OF_YEAR = { day: 'numeric', month: 'short' } as const;
+
+/** 14:05 */
+export const formatClock = timeFormat(CLOCK);
+/** 14:05:09 */
+export const formatClockSeconds = timeFormat({ ...CLOCK, second: '2-digit' });
+/** 17 Jan 2027 */
+export const formatDate = timeFormat({ ...DAY_OF_YEAR, year: 'numeric' });
+/** 17 Jan, 14:05 */
+export const formatDateTime = timeFormat({ ...DAY_OF_YEAR, ...CLOCK });
+
+const numberFormat = once(() => new Intl.NumberFormat('en', { maximumFractionDigits: 1 }));
+
+/** 4,210 */
+export function formatNumber(value: number): string {
+  return numberFormat().format(value);
+}
+
+const BYTE_UNITS = ['B', 'kB', 'MB', 'GB', 'TB'];
+
+/** 1.2 MB */
+export function formatBytes(bytes: number): string {
+  const step = Math.min(Math.floor(Math.log10(Math.max(bytes, 1)) / 3), BYTE_UNITS.length - 1);
+  return `${formatNumber(bytes / 1000 ** step)} ${BYTE_UNITS[step]}`;
+}
+
+const TIME_UNITS = [
+  { unit: 'day', ms: 86_400_000, from: 2 },
+  { unit: 'hour', ms: 3_600_000, from: 2 },
+  { unit: 'minute', ms: 60_000, from: 1 },
+] as const;
+const SMALLEST_UNIT = { unit: 'second', ms: 1000 } as const;
+
+/** "41 min", or in the long style "41 minutes". */
+export function formatDuration(duration: number, style: 'short' | 'long' = 'short'): string {
+  const { unit, ms } = TIME_UNITS.find((step) => duration >= step.ms * step.from) ?? SMALLEST_UNIT;
+  return t(`${unit}_${style}`, { count: Math.max(Math.round(duration / ms), 0) });
+}
+
+/** "just now", "12 s ago", "3 h ago" */
+export function formatAgo(at: number, now: number): string {
+  return now - at < 5000 ? t('justNow') : t('ago', { duration: formatDuration(now - at) });
+}
