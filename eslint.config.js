@@ -72,5 +72,6 @@ module.exports = defineConfig([
     files: ['state/**'],
     rules: forbid('react-native', 'react-native-*', 'expo', 'expo-*', 'node:*'),
   },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['bench/**', 'dev/scripts/**', '.ci/**'], rules: { 'no-console': 'off' } },
 ]);

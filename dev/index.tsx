@@ -1,0 +1,32 @@
+import '@expo/metro-runtime';
+import { Root } from '@midwatch/mobile/root/Root';
+import { createRuntime, discardOrphanKeys } from '@midwatch/state';
+import { registerRootComponent } from 'expo';
+import { type ReactNode, useEffect, useState } from 'react';
+import { DeviceAuthPrompt } from './device-auth';
+import { seedFleet } from './fleet';
+import { readLaunchOptions } from './launchOptions';
+import { DevPanel } from './panel';
+import { PhoneFrame } from './PhoneFrame';
+import { createDevServices } from './services';
+
+const options = readLaunchOptions();
+const runtime = createRuntime(createDevServices(options));
+const seeding = discardOrphanKeys(runtime).then(() => seedFleet(runtime, options.fleet));
+
+function DevApp(): ReactNode {
+  const [seeded, setSeeded] = useState(false);
+  useEffect(() => void seeding.then(() => setSeeded(true)), []);
+  return (
+    <PhoneFrame>
+      {seeded && (
+        <Root runtime={runtime}>
+          <DevPanel />
+        </Root>
+      )}
+      <DeviceAuthPrompt />
+    </PhoneFrame>
+  );
+}
+
+registerRootComponent(DevApp);

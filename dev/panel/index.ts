@@ -1,0 +1,1 @@
+export const DevPanel = (): null => null;

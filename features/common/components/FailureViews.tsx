@@ -1,0 +1,52 @@
+import type { Failure } from '@midwatch/core';
+import { EmptyState, Notice, TextButton } from '@midwatch/ui';
+import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type ReactNode, useContext } from 'react';
+import { describeFailure, isMendedByEditing } from '../describeFailure';
+import { routes } from '../routes';
+import { RouteServerContext } from '../routeServer';
+import { t } from '../strings';
+
+interface FailureProps {
+  failure: Failure;
+  onRetry?: () => void;
+}
+
+/** In place of content that could not be loaded. */
+export function FailureState({ failure, onRetry }: FailureProps): ReactNode {
+  const server = useContext(RouteServerContext);
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      tone="down"
+      {...describeFailure(failure)}
+      action={onRetry && { label: t('tryAgain'), onPress: onRetry }}
+    >
+      {server && isMendedByEditing(failure) && (
+        <TextButton
+          label={t('editServer')}
+          onPress={() => router.push(routes.editServer(server.id))}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+/** Beside content that stays. `title` says what failed; without it the cause is the title. */
+export function FailureNotice({
+  failure,
+  onRetry,
+  title,
+}: FailureProps & { title?: string }): ReactNode {
+  const words = describeFailure(failure);
+  return (
+    <Notice
+      icon={CircleAlert}
+      tone="down"
+      title={title ?? words.title}
+      detail={title ? `${words.title}. ${words.detail}` : words.detail}
+      action={onRetry && { label: t('tryAgain'), onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { CrashedScreen, UnknownLinkScreen } from './screens/DeadEnds';

@@ -1,0 +1,2 @@
+export { ServerLayout } from './screens/ServerLayout';
+export { ServerTabs } from './screens/ServerTabs';

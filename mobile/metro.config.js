@@ -1,0 +1,3 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+module.exports = require('./lazyModules')(getDefaultConfig(__dirname));
