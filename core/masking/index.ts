@@ -1,1 +1,2 @@
 export * from './mask';
+export { MASK } from './scan';

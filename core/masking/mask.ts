@@ -1,4 +1,8 @@
-export const MASK = '••••••';
+import { findNamedValues } from './namedValues';
+import { findPrivateKeys } from './privateKeys';
+import { findSavedKeys } from './savedKeys';
+import { MASK, type Span } from './scan';
+import { findKnownShapes } from './shapes';
 
 declare const masked: unique symbol;
 /** Text that has been through the masker. Nothing else makes one. */
@@ -10,26 +14,42 @@ export interface Masked {
   count: number;
 }
 
-const COLOUR_CODE = /\u001b\[[\d;]{0,40}m/g;
-const NAMED_VALUE =
-  /((?:authorization|api[-_]?key|appwrite-key|secret|token|password|cookie)["']? ?[:=] ?|bearer )[^\r\n]+/gi;
+// Terminal sequences, and colour codes that a logger has spelled out inside a string.
+const COLOUR_CODE =
+  /\x1b(?:\[[0-?]{0,64}[@-~]|\][^\x07\x1b\n]{0,2048}(?:\x07|\x1b\\)|\(B)?|\\{1,8}(?:u001[bB]|x1[bB]|033|e)\[[\d;]{0,64}m/g;
 
 /** For display and copying: secrets are replaced and colour codes are removed. */
 export function maskText(text: string, savedKeys: readonly string[]): Masked {
-  let count = 0;
-  const hide = (kept: string): string => {
-    count += 1;
-    return kept + MASK;
-  };
-  const result = savedKeys
-    .filter(Boolean)
-    .reduce((rest, key) => rest.replaceAll(key, () => hide('')), text.replace(COLOUR_CODE, ''))
-    .replace(NAMED_VALUE, (_, name: string) => hide(name));
-  return { text: result as MaskedText, count };
+  const plain = text.replace(COLOUR_CODE, '');
+  const secrets = joinOverlaps([
+    ...findSavedKeys(plain, savedKeys),
+    ...findNamedValues(plain),
+    ...findKnownShapes(plain),
+    ...findPrivateKeys(plain),
+  ]);
+  const kept: string[] = [];
+  let keptFrom = 0;
+  for (const { start, end } of secrets) {
+    if (end - start === MASK.length && plain.startsWith(MASK, start)) continue;
+    kept.push(plain.slice(keptFrom, start));
+    keptFrom = end;
+  }
+  kept.push(plain.slice(keptFrom));
+  return { text: kept.join(MASK) as MaskedText, count: kept.length - 1 };
 }
 
 /** As `maskText`, but a text with no secret comes back untouched, colour codes included. */
 export function maskSecrets(text: string, savedKeys: readonly string[] = []): string {
   const result = maskText(text, savedKeys);
   return result.count > 0 ? result.text : text;
+}
+
+function joinOverlaps(spans: Span[]): Span[] {
+  const joined: Span[] = [];
+  let last: Span | undefined;
+  for (const span of spans.sort((a, b) => a.start - b.start)) {
+    if (last && span.start <= last.end) last.end = Math.max(last.end, span.end);
+    else if (span.end > span.start) joined.push((last = span));
+  }
+  return joined;
 }

@@ -1,0 +1,76 @@
+import { type Field, placeOf } from './field';
+import { anyOf, endOf, matchFrom, pattern, skip } from './scan';
+import { looksRandom, startsWithCommonWord } from './words';
+
+export const AUTH_SCHEME = /(?:bearer|basic|token|bot|jwt|key|api-?key|negotiate|ntlm) {1,8}/iy;
+
+const BLANK = /[ \t]/;
+const LINE_BREAK = /[,;]?(?:[\r\n]|$)|\\{1,8}r\\{1,8}n|\\{1,8}n(?=[\w-]{1,40}[:=])/;
+const END_OF_CONTAINER = /\\{1,8}[rn]|[ /]?["'`)\]}>\\]{1,12}(?:[\s,;]|\.?$)|<\//;
+const NAME = /[A-Za-z_$][\w.-]{0,40}/;
+const SPACED_FIELD = pattern()`[ \t]@?${NAME}=[^=\s]| [|│]| \[${NAME}\] =>`;
+const NEXT_FIELD = anyOf([
+  pattern()`[,;&|] ?["'\\:@]{0,9}${NAME}(?:[ %[]\w{1,20}){0,2}["'\\\]]{0,9} ?[:=]`,
+  SPACED_FIELD,
+  // Go prints its fields with nothing but a space between them.
+  pattern()` ${NAME}:[^\s/]`,
+]);
+/** Read over, not stopped at: the quotes of `nonce="…"` close nothing. */
+const QUOTED_PARAMETER = /=\\{0,7}"[\w/][^"\r\n]{0,1024}"/;
+const AFTER_PARAMETERS = anyOf([
+  QUOTED_PARAMETER,
+  LINE_BREAK,
+  END_OF_CONTAINER,
+  pattern()`, ${NAME}: |(?<![;,])${SPACED_FIELD}`,
+]);
+
+const ENDS = {
+  query: /[\s&"<>]|\\{1,15}["'rnu]|[')\]},]{1,8}(?:\s|$)/g,
+  encodedQuery: /[\s&"'<>\\]|%26/g,
+  variable: anyOf([LINE_BREAK, SPACED_FIELD, BLANK], 'g'),
+  line: anyOf([LINE_BREAK, NEXT_FIELD, BLANK], 'g'),
+  inline: anyOf([LINE_BREAK, END_OF_CONTAINER, NEXT_FIELD, BLANK], 'g'),
+  parameterLine: anyOf([LINE_BREAK], 'g'),
+  parameters: anyOf([AFTER_PARAMETERS], 'g'),
+  cookiesInMap: anyOf([AFTER_PARAMETERS, pattern()`, ${NAME}=`], 'g'),
+};
+
+const SCHEME_WITH_PARAMETERS = /(?!bearer|basic)[a-z][\w-]{0,30} (?=\w{1,30}=[^=\s,])/iy;
+
+/** Where a value that has no quotes round it ends. `from` is an index inside it. */
+export function unquotedEnd(text: string, from: number, field: Field): number {
+  const parameters = /authori/i.test(field.name) ? skip(SCHEME_WITH_PARAMETERS, text, from) : from;
+  const ends = endsFor(field, parameters > from);
+  const start = parameters > from ? parameters : skip(AUTH_SCHEME, text, from);
+  let isFirstWord = true;
+  for (let end = matchFrom(ends, text, start); end; end = matchFrom(ends, text, endOf(end))) {
+    if (end[0].startsWith('=')) continue;
+    if (ends === ENDS.query || (end[0] !== ' ' && end[0] !== '\t')) return end.index;
+    if (isFirstWord && isOneWord(text, start, end.index, field)) return end.index;
+    isFirstWord = false;
+  }
+  return text.length;
+}
+
+function endsFor(field: Field, hasParameters: boolean): RegExp {
+  const place = placeOf(field);
+  const isAssigned = field.link === '=';
+  if (field.link.includes('%')) return ENDS.encodedQuery;
+  if (place === 'query' && isAssigned) return ENDS.query;
+  if (hasParameters || /cookie/i.test(field.name)) {
+    if (place === 'line') return ENDS.parameterLine;
+    return isAssigned && !hasParameters ? ENDS.cookiesInMap : ENDS.parameters;
+  }
+  if (place !== 'line' || field.link.includes(',')) return ENDS.inline;
+  return isAssigned && !/[a-z]/.test(field.name) ? ENDS.variable : ENDS.line;
+}
+
+/** A password may be a phrase, so a space ends it only where the sentence plainly goes on. */
+function isOneWord(text: string, start: number, blank: number, field: Field): boolean {
+  if (field.name.startsWith('-') || !/[:=,]/.test(field.link)) return true;
+  const rest = text.slice(blank + 1, blank + 24);
+  const goesOn = startsWithCommonWord(rest) || /^(?:[^\w\s]|\d{3}\b|\w+ -)/.test(rest);
+  const mayBePhrase = /pass|pwd|secret|authori/i.test(field.name);
+  if (field.link === '=' && placeOf(field) === 'prose') return true;
+  return looksRandom(text.slice(start, blank)) && (goesOn || !mayBePhrase);
+}
