@@ -21,9 +21,10 @@ interface Form {
 const GAP = /[ \t\u00a0]{0,80}/;
 /** What closes a name: `"name"`, `['name']`, and PHP's `[name:Class:private]`. */
 const NAME_END = pattern()`(?:\[\d{0,4}\])?${QUOTE}{0,2}(?:(?::"?[\w\\]{1,80}"?)?:(?:private|protected))?(?:\)?\]|%5D)?`;
-const ASSIGN = /=>|:=|=(?!=)|:(?!:|\/\/)|：|%(?:25)?3[ADad]\+?|\\u003[dD]|=&gt;/;
+const ASSIGN = /=>|:=|=(?!=(?:[=\s]|["']\W|$))|:(?!:|\/\/)|：|%(?:25)?3[ADad]\+?|\\u003[dD]|=&gt;/;
 const VALUE_LABEL = pattern()`(?:- |[:@[])?${QUOTE}?(?:[Vv]alues?|VALUE|val)${QUOTE}?\]?${GAP}${ASSIGN}\s{0,80}`;
 const NEW_LINE = /\r?\n|(?:\\{1,8}r)?\\{1,8}n/;
+const BARE_PAIR = /, (?=[^\s,"'][^,\r\n)\]]{0,400}[)\]])/;
 const NEXT_IN_LIST = pattern('y')`${QUOTE},\s{0,80}(?=${QUOTE}(?![^"'\r\n]{1,80}["'] ?[:=]))`;
 const END_OF_PART = pattern('g')`${NEW_LINE}(?:--|$)`;
 const FIELD_NAME = /^(?:x|content|accept|user|cache|if|access)[_-]?[a-z_-]*["'\\)\]]/i;
@@ -91,7 +92,9 @@ export const FORMS: Form[] = [
     name: /pass|secret/i,
     read: (text, index, field) => {
       const value = readValue(text, index, field);
-      return value && { ...(readIndented(text, value.end, field.lead.length) ?? value), start: index };
+      return (
+        value && { ...(readIndented(text, value.end, field.lead.length) ?? value), start: index }
+      );
     },
   },
   // A value on the next line, as var_dump prints it
@@ -108,7 +111,9 @@ export const FORMS: Form[] = [
   { link: pattern('y')` {1,8}(?![\s<-])|${QUOTE}, ?(?=${QUOTE}[^-])`, name: /^-/, read: readValue },
   // ('token', '…') and [token, …]
   {
-    link: pattern('y')`${QUOTE},\s{0,80}(?=\[|b?${QUOTE}(?:[^"'\r\n]{200}|[^"'\r\n]{1,200}(?:["']\s{0,80}[)\]}]|$)))|, (?=[^\s,"'][^,\r\n)\]]{0,400}[)\]])`,
+    link: pattern(
+      'y',
+    )`${QUOTE},\s{0,80}(?=\[|b?${QUOTE}(?![A-Za-z_-]{1,40}${QUOTE},))|${BARE_PAIR}`,
     lead: /(?:[[({] ?|^\s*(?=b?["']))(?:b?\\*["'])?$/,
     read: readUnlessName,
   },

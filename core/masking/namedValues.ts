@@ -33,7 +33,8 @@ function nameStart(text: string, stem: number, limit: number): number {
   let start = stem;
   while (start > limit && skip(NAME_CHARACTER, text, start - 1) === start) start -= 1;
   if (start === 0) return 0;
-  if (text[start - 1] !== ' ') return Math.max(start, Math.min(stem, skip(ESCAPE, text, start - 1)));
+  if (text[start - 1] !== ' ')
+    return Math.max(start, Math.min(stem, skip(ESCAPE, text, start - 1)));
   return start - (FIRST_WORD.exec(text.slice(Math.max(0, start - 12), start))?.[0].length ?? 0);
 }
 

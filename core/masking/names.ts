@@ -52,7 +52,10 @@ const NAME_KINDS: [RegExp, NameKind | null][] = [
   [/^x_.*_key$/, 'likely'],
   // An environment variable, which is tested in its own spelling too.
   [/^[A-Z\d_]+_KEY(?:_V?\d+)?$/, 'likely'],
-  [pattern()`${SECRET}_|_key$|(?:^|_)(?:session|signature|sig)$|sess(?:ion)?id$|^a_session_`, 'possible'],
+  [
+    pattern()`${SECRET}_|_key$|(?:^|_)(?:session|signature|sig)$|sess(?:ion)?id$|^a_session_`,
+    'possible',
+  ],
   [/^key$/, 'generic'],
 ];
 

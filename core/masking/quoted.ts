@@ -1,14 +1,24 @@
-import { endOf, matchFrom, pattern, skip, type Enclosed } from './scan';
+import { anyOf, endOf, matchFrom, pattern, skip, type Enclosed } from './scan';
 
 /** A quotation mark, under any depth of escaping and in the encodings of HTML, URLs and .NET. */
 export const QUOTE = /\\{0,15}(?:["'`“”‘’]|\\u002[27])|&quot;|&#(?:34|0?39|x27);|%2[27]/;
 
 const QUOTE_HERE = pattern('y')`"{3}(?!")|'{3}(?!')|""(?=[\w•])|${QUOTE}`;
 const CLOSERS: Record<string, string> = { '“': '”', '‘': '’' };
-/** Node and Python's pprint break a long string into one string for each line. */
-const CONTINUATION = / \+\r?\n {0,200}(?=["'`])|\n {4,200}b?(?='[^\n]{0,200}'[,)}]{0,4}(?:\n|$))/y;
+const CONTINUATION = anyOf(
+  [
+    // Node and Python's pprint break a long string into one string for each line.
+    / \+\r?\n {0,200}(?=["'`])/,
+    /\n {4,200}b?(?=["'][^\n]{0,200}["'][,)}]{0,4}(?:\n|$))/,
+    // A shell closes a string to put a quote into it.
+    /(?:"'"|\\')(?=')/,
+  ],
+  'y',
+);
 const AFTER_CLOSER = /[\s,;:.&%/\\<>)\]}"'`|]|$/y;
-const AFTER_LAST_LINE = /[,;)\]}]{0,4}(?:[\r\n]|$)/y;
+/** `\\"` ends a string, unless the whole text was escaped once more and the quotes were not. */
+const AFTER_DOUBTFUL_CLOSER = /,[\s"'\\]| ?[)\]}>](?!\w)| \w{1,40}=|[\r\n]|$/y;
+const AFTER_LAST_LINE = /[,;)\]}]{0,4}(?:[\r\n]|$)| -/y;
 
 /** What stands inside the quotes that open at `index`. An unclosed string ends with its line. */
 export function readQuoted(text: string, index: number): Enclosed | null {
@@ -36,10 +46,10 @@ function readOneString(text: string, index: number): Enclosed | null {
     if (text[at] !== closer[0] || !text.startsWith(closer, at)) continue;
     const after = at + closer.length;
     const backslashes = backslashesBefore(text, at);
-    if (isEscaped(backslashes, depth)) continue;
+    if (isEscaped(backslashes, depth) || (mark === '%22' && text.endsWith('%5C', at))) continue;
     // SQL and YAML escape a quote by doubling it.
     if (depth === 0 && text.startsWith(closer, after)) at = after;
-    else if (matchFrom(AFTER_CLOSER, text, after)) {
+    else if (matchFrom(backslashes > depth ? AFTER_DOUBTFUL_CLOSER : AFTER_CLOSER, text, after)) {
       return { start, end: at - Math.min(backslashes, depth), after };
     }
   }

@@ -1,3 +1,4 @@
+import { kindOfName } from './names';
 import { anyOf, endOf, type Span } from './scan';
 import { looksRandom } from './words';
 
@@ -5,7 +6,8 @@ import { looksRandom } from './words';
 
 /** Tokens that their issuers made recognisable. */
 const TOKENS = {
-  appwrite: /(?:standard|organization|account)_[\da-f]{32}[\da-f]*|(?:dynamic|ephemeral)_eyJ[\w.-]*/,
+  appwrite:
+    /(?:standard|organization|account)_[\da-f]{32}[\da-f]*|(?:dynamic|ephemeral)_eyJ[\w.-]*/,
   jwt: /eyJ(?=hbGci|0eXAi|raWQi|[\w-]{8,200}\.[\w-]{8})[\w-]*(?:\.{1,2}[\w-]+){0,4}/,
   stripe: /[sr]k_(?:live|test)_\w{10}\w*|whsec_[\w+/=]{16}[\w+/=]*/,
   openAiAndAnthropic: /sk-(?:proj|ant|svcacct|admin|or)-(?=[\w-]{0,40}[A-Z\d]\w{8})[\w-]{20}[\w-]*/,
@@ -28,11 +30,11 @@ const TOKENS = {
 };
 
 interface Shape {
-  /** Its last group, or else its whole match, is the secret. The group ends the match. */
+  /** Its first group, which ends the match, or else its whole match is the secret. */
   search: RegExp;
   /** A quick search that spares most texts the slower one. */
   hint?: string;
-  confirm?: (secret: string) => boolean;
+  confirm?: (secret: string, name: string) => boolean;
 }
 
 const SHAPES: Shape[] = [
@@ -57,6 +59,12 @@ const SHAPES: Shape[] = [
   { search: /\.com\/api\/webhooks\/\d{1,24}\/([\w-]+)/g },
   { search: /Basic ([A-Za-z\d+/]{12}[A-Za-z\d+/=]*)/g, confirm: looksRandom },
   { search: /IDENTIFIED (?:WITH \w{1,40} )?BY '([^'\r\n]*)/g },
+  // A pair that gives its value before its name
+  {
+    search:
+      /value["']?: ?["']((?:[^"'\\\n]|\\.){1,2048})(?=["'],\s{0,80}["']?(?:name|key)["']?: ?["']([\w.-]{1,80}))/g,
+    confirm: (_, name) => kindOfName(name) === 'secret',
+  },
   // Commands whose flag for a password does not say so.
   { search: / (?:-u|--user)[ =]["']?[^\s:]{0,128}:(?!\d+ )([^\s"']+)/g, hint: 'curl' },
   { search: /(?:mysql|mariadb)\w{0,8}(?: [^\r\n]{0,200}?)? -p["']?([^\s"']+)/g, hint: ' -p' },
@@ -75,7 +83,8 @@ export function findKnownShapes(text: string): Span[] {
     for (const match of text.matchAll(search)) {
       const secret = match[1] ?? match[0];
       const end = endOf(match);
-      if (confirm?.(secret) ?? true) spans.push({ start: end - secret.length, end });
+      if (confirm?.(secret, match[2] ?? '') ?? true)
+        spans.push({ start: end - secret.length, end });
     }
   }
   return spans;

@@ -2,15 +2,17 @@ import { type Field, placeOf } from './field';
 import { anyOf, endOf, matchFrom, pattern, skip } from './scan';
 import { looksRandom, startsWithCommonWord } from './words';
 
-export const AUTH_SCHEME = /(?:bearer|basic|token|bot|jwt|key|api-?key|negotiate|ntlm) {1,8}/iy;
+export const AUTH_SCHEME =
+  /(?:(?:bearer|basic|token|bot|jwt|key|api-?key|negotiate|ntlm) {1,8}){1,4}/iy;
 
 const BLANK = /[ \t]/;
 const LINE_BREAK = /[,;]?(?:[\r\n]|$)|\\{1,8}r\\{1,8}n|\\{1,8}n(?=[\w-]{1,40}[:=])/;
-const END_OF_CONTAINER = /\\{1,8}[rn]|[ /]?["'`)\]}>\\]{1,12}(?:[\s,;]|\.?$)|<\//;
+const END_OF_CONTAINER = /,\w{1,40}:|\\{1,8}[rn]|[ /]?["'`)\]}>\\]{1,12}(?:[\s,;]|\.?$)|<\//;
 const NAME = /[A-Za-z_$][\w.-]{0,40}/;
+const LABEL = pattern()`["'\\:@]{0,9}${NAME}(?:[ %[]\w{1,20}){0,2}["'\\\]]{0,9}`;
 const SPACED_FIELD = pattern()`[ \t]@?${NAME}=[^=\s]| [|│]| \[${NAME}\] =>`;
 const NEXT_FIELD = anyOf([
-  pattern()`[,;&|] ?["'\\:@]{0,9}${NAME}(?:[ %[]\w{1,20}){0,2}["'\\\]]{0,9} ?[:=]`,
+  pattern()`(?:[,;] |,(?=["'\\]))${LABEL} ?[:=]|[,;&|]${LABEL}=`,
   SPACED_FIELD,
   // Go prints its fields with nothing but a space between them.
   pattern()` ${NAME}:[^\s/]`,

@@ -13,7 +13,7 @@ const TYPE_LABEL = pattern('y')`${anyOf([
   /\[Object: null prototype\] |(?:[A-Z][a-z]{1,20}){1,5} (?=\{)/,
   /\[\](?:string|byte|uint8)|map(?=\[)|\(string\) \(len=\d{1,9}\) /,
   /(?:Optional|Some|SecretStr|String|bytearray)\(b?(?=["'\\])|Optional(?=\[)|[bfru@](?=["'\\])/,
-])}(?=[{[("'\\])`;
+])}(?=[{[(]|${QUOTE})`;
 
 const NOTHING = anyWord('null nil none undefined true false yes no nan');
 const PLACEHOLDER = anyWord('redacted filtered hidden masked empty missing nil null array object');
@@ -21,13 +21,14 @@ const PLACEHOLDER = anyWord('redacted filtered hidden masked empty missing nil n
 const NO_SECRET = pattern('iy')`${anyOf([
   pattern()`(?:${NOTHING}|bool\(\w{4,5}\)|\*{3,80})(?=[,;]?(?:\s|$)|[)\]}"'\\]|[,;&]["'\\\w]{1,40}[:=])`,
   pattern()`["']?[[<]${PLACEHOLDER}[\]>]|["']\*{3,80}["']|\[(?:Function|Getter|Circular|object Object)`,
-  /[,;)\]}]{1,8}(?:\s|$)|&\w{1,40}=|\\{0,7}["'][,)\]}]{0,8}(?:[\r\n]|$)|\\{1,8}[rn]/,
+  /[,;)\]}]{1,8}(?:\s|$)|&\w{1,40}=|\\{0,7}["'][,)\]}]{0,8}(?:[\r\n](?!\n )|$)|\\{1,8}[rn]/,
 ])}`;
 
 /** A traceback quotes source lines, where `token = …` is followed by code and not by a value. */
 const EXPRESSION =
   /^(?:await |new |[A-Za-z_$.>:-]+(?:\(\)|[([]["'$]|\([a-z_.]+[,)])|(?:process|os|self|this|req|request|context|config|settings)\.[A-Za-z_])/;
-const COUNT_OR_PATH = /^(?:\d[\d.,]{0,6}(?![\w-])|\/[a-z]+(?:[/\s"',\\]|$)|\{\s*["']?\w+["']?: ?\d+\b)/;
+const COUNT_OR_PATH =
+  /^(?:\d[\d.,]{0,6}(?![\w-])|\/[a-z]+(?:[/\s"',\\]|$)|\{\s*["']?\w+["']?: ?\d+\b)/;
 /** Go prints an empty field as nothing, so the next field follows at once. */
 const GO_FIELD = /^(?:[A-Z][a-z]{2,20}){1,4}:\S*(?:\}| [A-Z]\w*:)/;
 const HTTP_STATUS = /^[45]\d\d(?:\s|$)/;
@@ -57,7 +58,8 @@ export function readValue(text: string, index: number, field: Field): Span | nul
   if (field.link.includes('=') && EXPRESSION.test(peek) && !hasRandomWord(peek)) return null;
   if (!IS_SECRET[field.kind](peek, field)) return null;
 
-  const quoted = readQuoted(text, start);
+  // In `password=%27…` the quote is the password's own first character.
+  const quoted = field.link === '=' && peek.startsWith('%') ? null : readQuoted(text, start);
   if (quoted) return quoted;
   const bracketed = readBracketed(text, start);
   // A password may merely start with a bracket: `(a)b1`.
@@ -90,7 +92,8 @@ function hasRandomWord(peek: string): boolean {
 
 function isLikelySecret(peek: string, field: Field): boolean {
   const value = content(peek);
-  if (COUNT_OR_PATH.test(value) || (startsWithCommonWord(value) && !/^[[(]/.test(peek))) return false;
+  if (COUNT_OR_PATH.test(value) || (startsWithCommonWord(value) && !/^[[(]/.test(peek)))
+    return false;
   // Words after `auth: ` are more often a logger's message than a value.
   const isMessage = field.link === ': ' && placeOf(field) !== 'list' && /^[a-z]+ /i.test(value);
   return !(isMessage && /^\w/.test(peek));

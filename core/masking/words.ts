@@ -15,7 +15,9 @@ const COMMON_WORD = anyWord(`
   password prefix realm scheme scope secret string token tokens value
   accept code email host id include name omit origin phone role same-origin type url user username
 `);
-const STARTS_WITH_COMMON_WORD = pattern('i')`^${COMMON_WORD}(?:[\s"'\\)\]}]|[.,:;=](?![\w.,:;=])|$)`;
+const STARTS_WITH_COMMON_WORD = pattern(
+  'i',
+)`^${COMMON_WORD}(?:[\s"'\\)\]}]|[.,:;=](?![\w.,:;=])|$)`;
 
 export function startsWithCommonWord(text: string): boolean {
   return STARTS_WITH_COMMON_WORD.test(text);

@@ -37,6 +37,7 @@ export const LAYOUTS: Record<string, string[]> = {
     '{"step":1,"token":"§\n{"step":2}',
   ],
   pairs: [
+    '[{"value":"§","name":"x-api-key"},{"value":"a.test","name":"host"}]',
     '[{"name":"authorization","value":"«Bearer §»"},{"name":"host","value":"a.test"}]',
     '{\n  "key": "DB_PASSWORD",\n  "value": "§"\n}',
     "[ { name: 'x-appwrite-key', value: '§' } ]",
@@ -57,7 +58,7 @@ export const LAYOUTS: Record<string, string[]> = {
     '{ token: "§", ok: true }',
     "{ auth: { user: 'mailer', pass: '§' }, port: 587 }",
     "{ auth: '«ana:§»', path: '/' }",
-    "{ secret: <«Buffer 6b 65 79 §»>, n: 1 }",
+    '{ secret: <«Buffer 6b 65 79 §»>, n: 1 }',
     "{ token: [Object: null prototype] {« a: '§' »}, n: 1 }",
     "{\n  secret: '«§\\n' +\n    '§»',\n  n: 1\n}",
     "URLSearchParams { 'client_secret' => '§', 'scope' => 'read' }",
