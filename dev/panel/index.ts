@@ -1,1 +1,1 @@
-export const DevPanel = (): null => null;
+export { DevPanel } from './DevPanel';
