@@ -16,6 +16,7 @@ export type Trend =
 
 const MIN_STEPS = 2;
 const MIN_SPAN_MS = 8 * SECOND;
+const ABOUT_A_MINUTE = 58 * SECOND;
 /** In standard deviations. Every split of the window is tried, so a turn needs more proof. */
 const PROOF = { trend: 2.5, turn: 4.5 };
 /** By what factor the pace must differ to be a new one. A single step may be just a burst. */
@@ -30,10 +31,18 @@ const MEDIAN_SQUARE = 0.455;
  * fitted line. The work lies in finding where the present course began.
  */
 export function trendOf(samples: QueueSamples): Trend {
-  const steps = pairs(samples)
-    .map(([from, to]) => ({ change: to.size - from.size, minutes: (to.at - from.at) / MINUTE }))
-    .filter((step) => step.minutes > 0);
+  const steps = stepsOf(samples);
   const course = latestCourse(steps);
+  const trend = judge(course);
+  if (sum(course).minutes > 1 || (trend.kind === 'moving' && isFirstOfItsKind(course, steps))) {
+    return trend;
+  }
+  // Jobs that come in batches make a staircase, and so short a course may be just one stair.
+  const byMinute = judge(latestCourse(stepsOf(onePerMinute(samples))));
+  return byMinute.kind === 'moving' ? byMinute : trend;
+}
+
+function judge(course: Step[]): Trend {
   const whole = sum(course);
   if (course.length < MIN_STEPS || whole.minutes * MINUTE < MIN_SPAN_MS) return { kind: 'unknown' };
 
@@ -41,6 +50,26 @@ export function trendOf(samples: QueueSamples): Trend {
   return Math.abs(whole.change) > PROOF.trend * chance
     ? { kind: 'moving', perMinute: pace(whole) }
     : { kind: 'level' };
+}
+
+/** Whether the course has gone further its way than all the steps before it together. */
+function isFirstOfItsKind(course: Step[], steps: Step[]): boolean {
+  const { change } = sum(course);
+  const earlier = steps.slice(0, -course.length).filter((step) => step.change * change > 0);
+  return Math.abs(change) > Math.abs(sum(earlier).change);
+}
+
+function onePerMinute(samples: QueueSamples): QueueSamples {
+  return samples.reduceRight<QueueSamples>(
+    (kept, sample) => ((kept[0]?.at ?? Infinity) - sample.at >= ABOUT_A_MINUTE ? [sample, ...kept] : kept),
+    [],
+  );
+}
+
+function stepsOf(samples: QueueSamples): Step[] {
+  return pairs(samples)
+    .map(([from, to]) => ({ change: to.size - from.size, minutes: (to.at - from.at) / MINUTE }))
+    .filter((step) => step.minutes > 0);
 }
 
 /** The steps since the pace last changed beyond doubt. */
