@@ -61,7 +61,8 @@ function isFirstOfItsKind(course: Step[], steps: Step[]): boolean {
 
 function onePerMinute(samples: QueueSamples): QueueSamples {
   return samples.reduceRight<QueueSamples>(
-    (kept, sample) => ((kept[0]?.at ?? Infinity) - sample.at >= ABOUT_A_MINUTE ? [sample, ...kept] : kept),
+    (kept, sample) =>
+      (kept[0]?.at ?? Infinity) - sample.at >= ABOUT_A_MINUTE ? [sample, ...kept] : kept,
     [],
   );
 }

@@ -1,6 +1,7 @@
 import {
   addFailedJobCount,
   addQueueSample,
+  NO_QUEUE_HISTORY,
   packedQueueHistorySchema,
   packQueueHistory,
   QUEUE_NAMES,
@@ -17,7 +18,6 @@ import { perRuntime, type Runtime } from '../runtime';
 import { findServer, installationKey, installationRecord } from '../servers';
 import { readRecord, writeRecordOrNotify } from '../storage';
 
-const NO_HISTORY: QueueHistory = { samples: [], failedCounts: [] };
 const CLOCK_TOLERANCE_MS = SECOND;
 
 /** By record: how far the phone's clock stood from the monotonic one at the latest sample. */
@@ -64,7 +64,7 @@ export function updateQueueHistories<Update extends { name: QueueName }>(
   if (updates.length === 0 || !findServer(runtime, server.id)) return;
   const histories = { ...queueHistoriesOf(runtime, server) };
   for (const update of updates) {
-    const history = apply(histories[update.name] ?? NO_HISTORY, update);
+    const history = apply(histories[update.name] ?? NO_QUEUE_HISTORY, update);
     histories[update.name] = history;
     writeRecordOrNotify(runtime, recordOf(server, update.name), packQueueHistory(history));
   }

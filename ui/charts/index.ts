@@ -1,1 +1,2 @@
-export {};
+export { Sparkline } from './Sparkline';
+export { TimeChart } from './TimeChart';
