@@ -1,1 +1,3 @@
-export function useTierCheck(): void {}
+export { ProSettings } from './components/ProSettings';
+export { UpgradeScreen } from './screens/UpgradeScreen';
+export { useTierCheck } from './useTierCheck';

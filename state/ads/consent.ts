@@ -5,7 +5,7 @@ import type { AdConsent, AdProvider } from './AdProvider';
 import { adSlotOf, sendAdEvent, useAdSlot } from './adSlot';
 
 /** Null until the provider has started. */
-const lastConsentOf = perRuntime(() => createStore<AdConsent | null>(() => null));
+export const lastConsentOf = perRuntime(() => createStore<AdConsent | null>(() => null));
 
 /** Gives false if the provider failed. */
 async function settleConsent(

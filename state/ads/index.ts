@@ -1,4 +1,4 @@
 export type * from './AdProvider';
 export * from './adSlot';
-export { usePrivacyChoices } from './consent';
+export { lastConsentOf, usePrivacyChoices } from './consent';
 export * from './useAdSlotDriver';

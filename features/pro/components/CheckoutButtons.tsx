@@ -1,0 +1,40 @@
+import { type Billing, useProduct } from '@midwatch/state';
+import { Button, Notice } from '@midwatch/ui';
+import type { ReactNode } from 'react';
+import { t } from '../strings';
+import { useCheckout } from '../useCheckout';
+import { SetbackNotice } from './SetbackNotice';
+
+export function CheckoutButtons({ billing }: { billing: Billing }): ReactNode {
+  const { data: product, isError, isFetching, refetch } = useProduct(billing);
+  const { run, running, setback } = useCheckout(billing);
+  return (
+    <>
+      {setback && <SetbackNotice setback={setback} />}
+      {!setback && !product && isError && (
+        <Notice title={t('noPrice')} detail={t('noPriceDetail')} />
+      )}
+      {product ? (
+        <Button
+          label={t('buy', { price: product.price })}
+          busy={running === 'purchase'}
+          disabled={running === 'restore'}
+          onPress={() => run('purchase')}
+        />
+      ) : (
+        <Button
+          label={t(isFetching ? 'askingPrice' : 'tryAgain')}
+          busy={isFetching}
+          onPress={refetch}
+        />
+      )}
+      <Button
+        label={t('restore')}
+        look="quiet"
+        busy={running === 'restore'}
+        disabled={running === 'purchase'}
+        onPress={() => run('restore')}
+      />
+    </>
+  );
+}
