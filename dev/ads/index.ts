@@ -1,8 +1,3 @@
-import type { AdProvider, KeyValueStorage } from '@midwatch/state';
-import type { LaunchOptions } from '../launchOptions';
-
-export const createStandInAds = (
-  _storage: KeyValueStorage,
-  _outcome: LaunchOptions['ads'],
-): AdProvider | null => null;
-export const AdControls = (): null => null;
+export { AdConsentForm } from './AdConsentForm';
+export { AdControls } from './AdControls';
+export { createStandInAds } from './standInAds';

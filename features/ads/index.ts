@@ -1,0 +1,3 @@
+export { AdPrivacySettings } from './components/AdPrivacySettings';
+export { AdSlot } from './components/AdSlot';
+export { AdSlotSpacer } from './components/AdSlotSpacer';
