@@ -70,6 +70,8 @@ export type ScopeFinding =
 export interface ExecutionFilter {
   functionId: string;
   statuses: readonly ExecutionStatus[];
+  /** From 1.9, "failed" also matches overdue runs, unless their own statuses are ruled out. */
+  except?: readonly ExecutionStatus[];
   createdAfter?: number;
   createdBefore?: number;
 }

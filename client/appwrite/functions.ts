@@ -93,6 +93,7 @@ function executionsRequest(filter: ExecutionFilter, ...more: Query[]): ApiReques
     path: ['functions', filter.functionId, 'executions'],
     queries: [
       where('status', 'equal', ...filter.statuses),
+      ...(filter.except ?? []).map((status) => where('status', 'notEqual', status)),
       ...created('greaterThan', filter.createdAfter),
       ...created('lessThan', filter.createdBefore),
       ...more,

@@ -1,9 +1,8 @@
 import {
-  compareVersions,
   failureOf,
+  hasQueue,
   QUEUE_NAMES,
   type QueueDepth,
-  type QueueFacts,
   type QueueName,
   QUEUES,
 } from '@midwatch/core';
@@ -53,20 +52,16 @@ async function mapQueues<Result>(
   const version = options.only ? null : versionOf(api, options).catch(() => null);
   const results = await Promise.all(
     (options.only ?? QUEUE_NAMES).map(async (name) => {
-      const facts = QUEUES[name];
-      const inEveryVersion = !facts.since && !facts.until;
-      return inEveryVersion || mayHave(await version, facts) ? read(name) : null;
+      const inEveryVersion = !QUEUES[name].since && !QUEUES[name].until;
+      return inEveryVersion || mayHave(await version, name) ? read(name) : null;
     }),
   );
   return results.filter((result) => result !== null);
 }
 
-function mayHave(version: string | null, { since, until }: QueueFacts): boolean {
-  if (version === null) return true;
-  return (
-    compareVersions(version, since ?? version) >= 0 &&
-    compareVersions(version, until ?? version) <= 0
-  );
+/** The queues that only the main branch has report no depth, so leaving them out loses nothing. */
+function mayHave(version: string | null, name: QueueName): boolean {
+  return version === null || hasQueue({ version, isMain: false }, name);
 }
 
 async function readDepth(api: Api, name: QueueName, options: CallOptions): Promise<QueueDepth> {
