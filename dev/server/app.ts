@@ -3,7 +3,7 @@ import { Hono } from 'hono';
 import { getPath } from 'hono/utils/url';
 
 import { databaseRoutes } from './databases';
-import { ApiError, atLeast, errorReply, routeNotFound, type AppEnv } from './protocol';
+import { answerError, atLeast, routeNotFound, type AppEnv } from './protocol';
 import { functionRoutes } from './routes/functions';
 import { healthRoutes } from './routes/health';
 import { bucketRoutes } from './routes/storage';
@@ -33,7 +33,4 @@ export const app = new Hono<AppEnv>({ getPath: routedPath })
   .route('/v1/storage/buckets', bucketRoutes)
   .route('/v1/users', userRoutes)
   .notFound(routeNotFound)
-  .onError((error, c) => {
-    if (error instanceof ApiError) return errorReply(c, error);
-    throw error;
-  });
+  .onError(answerError);

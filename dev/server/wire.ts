@@ -20,6 +20,10 @@ export function connectionFailure(kind: keyof typeof CONNECTION_FAILURES): Error
   return new TypeError(`fetch failed: ${CONNECTION_FAILURES[kind]}`);
 }
 
+export function never(): Promise<never> {
+  return new Promise(() => {});
+}
+
 export function cannedResponse({ status, body, headers }: CannedReply): Response {
   return new Response(body || null, { status, headers: headers ?? JSON_TYPE });
 }
@@ -49,7 +53,7 @@ export async function throughFault(
   if (!fault) return answer();
   switch (fault) {
     case 'hang':
-      return new Promise(() => {});
+      return never();
     case 'reset':
     case 'tls':
       throw connectionFailure(fault);

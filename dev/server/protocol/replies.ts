@@ -16,7 +16,10 @@ export function reply(
   return c.body(stringifyJson(body), status, JSON_TYPE);
 }
 
-export function errorReply(c: AppContext, { message, status, type }: ApiError): Response {
+/** Any other error is a fault of the stand-in itself, and must not pass for a server's 500. */
+export function answerError(error: Error, c: AppContext): Response {
+  if (!(error instanceof ApiError)) throw error;
+  const { message, status, type } = error;
   return reply(c, { message, code: status, type, version: reportedVersion(c.env.version) }, status);
 }
 
@@ -25,7 +28,7 @@ export function routeNotFound(c: AppContext): Response {
   const htmlSince = c.req.path.startsWith('/v1') ? '1.9.5' : '1.7.0';
   return version !== 'cloud' && atLeast(version, htmlSince)
     ? c.html('<!DOCTYPE html><html><title>404</title><body>Page not found</body></html>', 404)
-    : errorReply(c, new ApiError(404, 'general_route_not_found', 'Route not found.'));
+    : answerError(new ApiError(404, 'general_route_not_found', 'Route not found.'), c);
 }
 
 /** A time as Appwrite writes it: 2027-01-07T19:21:12.594+00:00. */

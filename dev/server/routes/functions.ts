@@ -40,8 +40,6 @@ const functions: Resource<FunctionRecord> = {
       resourceType: 'function',
       resourceId: fn.id,
     })),
-    events: [],
-    schedule: '',
     timeout: fn.timeoutSec,
   }),
 };
@@ -113,8 +111,7 @@ function listExecutions(c: AppContext): Response {
   const relabel = asked.every((status) => status === 'failed');
   const runs = fn.runs
     .filter(isAsked)
-    .map((run): RunRecord => (relabel && isOverdue(run) ? { ...run, status: 'failed' } : run))
-    .sort((a, b) => a.createdAt - b.createdAt);
+    .map((run): RunRecord => (relabel && isOverdue(run) ? { ...run, status: 'failed' } : run));
   const otherQueries = queries.filter((query) => !isStatusFilter(query));
   return listReply(c, executions, runs, otherQueries);
 }

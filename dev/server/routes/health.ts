@@ -14,6 +14,7 @@ import {
   type AppEnv,
 } from '../protocol';
 import type { StandInState } from '../state';
+import { never } from '../wire';
 import { queueRoutes } from './queues';
 
 const LARGEST_REPORTED_DRIFT_SEC = 60;
@@ -40,7 +41,7 @@ function service(name: ServiceName, body: JsonObject): (c: AppContext) => Respon
 
 function time(c: AppContext): Response | Promise<never> {
   const { ntp, driftSec, version } = c.env;
-  if (ntp === 'silent' && !atLeast(version, '1.9.0')) return new Promise(() => {});
+  if (ntp === 'silent' && !atLeast(version, '1.9.0')) return never();
   if (ntp !== 'answers' || Math.abs(driftSec) > LARGEST_REPORTED_DRIFT_SEC) throw internalError();
   const remoteTime = unixSeconds(Date.now());
   return reply(c, { remoteTime, localTime: remoteTime - driftSec, diff: driftSec });

@@ -65,7 +65,7 @@ function routedQueue(c: AppContext): QueueName | undefined {
 function namedQueue(c: AppContext): QueueName | undefined {
   const name = c.req.query('name') ?? DATABASE_WORKER_QUEUE;
   if (name === DATABASE_WORKER_QUEUE) return 'databases';
-  return [...queuesOf(c.env.version), queue('executions')].find(
+  return [...queuesOf(c.env.version), queue('executions'), queue('screenshots')].find(
     (known) => known.redisName === name && known.name !== 'databases',
   )?.name;
 }
