@@ -1,1 +1,7 @@
-export {};
+export * from './measures';
+export * from './news';
+export type { Reason } from './reasons';
+export * from './schedule';
+export * from './services';
+export * from './snapshot';
+export * from './verdict';

@@ -1,1 +1,6 @@
-export {};
+export { BACKGROUND_CHECK, isChecking } from './background';
+export * from './polling';
+export { sampleQueues } from './queueChecks';
+export { measureDrift } from './slowChecks';
+export { isPaused, pauseChecks, snapshotOf, useSnapshot } from './snapshots';
+export * from './verdicts';

@@ -1,0 +1,70 @@
+import { type Failure, HOUR, MINUTE, type ServerKind, type ServiceName } from '../model';
+import { BACKLOG_LIMIT, type QueueDepth } from '../queues/catalog';
+import { findingOf, noServiceAnswers } from './services';
+import type { ServiceCheck, Snapshot } from './snapshot';
+
+// How answers change a snapshot. Bad news enters as it arrives, good news with a complete round.
+
+const USUAL_PAUSE_MS = MINUTE;
+/** A proxy's absurd Retry-After must not end the watch for good. */
+const LONGEST_PAUSE_MS = HOUR;
+
+export function isBadCheck(check: ServiceCheck, kind: ServerKind): boolean {
+  return !['pass', 'notOnCloud', 'rateLimited'].includes(findingOf(check, kind));
+}
+
+export function isBadDepth(depth: QueueDepth): boolean {
+  return depth.state === 'read' ? depth.size >= BACKLOG_LIMIT : depth.state === 'failed';
+}
+
+export function withServiceCheck(
+  snapshot: Snapshot,
+  service: ServiceName,
+  check: ServiceCheck,
+  now: number,
+): Snapshot {
+  const services = { ...snapshot.services, [service]: check };
+  // What the version route said before the silence began says nothing about it.
+  const reachable = noServiceAnswers(snapshot.services) ? snapshot.reachable : null;
+  return { ...snapshot, checkedAt: now, services, reachable };
+}
+
+export function mergeDepths(
+  known: readonly QueueDepth[],
+  news: readonly QueueDepth[],
+): QueueDepth[] {
+  return [...new Map([...known, ...news].map((depth) => [depth.name, depth])).values()];
+}
+
+export function withPause(snapshot: Snapshot, { retryAfterMs }: Failure, now: number): Snapshot {
+  const waitMs = Math.min(retryAfterMs ?? USUAL_PAUSE_MS, LONGEST_PAUSE_MS);
+  return { ...snapshot, pause: { at: now, waitMs } };
+}
+
+/** The answers of a complete round. It has no queues where no service passed. */
+export type Round = Pick<Snapshot, 'services' | 'api'> &
+  Partial<Pick<Snapshot, 'queues' | 'queuesReadAt' | 'behindPhoneSec'>>;
+
+export function withRound(snapshot: Snapshot, round: Round, now: number): Snapshot {
+  const { services, api } = round;
+  const { certificate } = snapshot;
+  // The phone has just accepted this host's certificate, so an expired one has been replaced.
+  const replaced =
+    certificate !== null &&
+    certificate.expiresAt < now &&
+    !isReportedExpired(snapshot) &&
+    [...Object.values(services), api].some((check) => check && check.state !== 'error');
+  return {
+    ...snapshot,
+    ...round,
+    checkedAt: now,
+    lastAnswered: noServiceAnswers(services) ? snapshot.lastAnswered : { at: now, services },
+    certificate: replaced ? null : certificate,
+    pause: null,
+  };
+}
+
+/** Whether the server itself named this certificate after its end, as behind a CDN it may. */
+function isReportedExpired({ certificate, certificateCheck: check }: Snapshot): boolean {
+  return certificate !== null && check?.failure === null && check.at >= certificate.expiresAt;
+}

@@ -1,0 +1,117 @@
+import { MINUTE, pauseLeftMs, SECOND, type Server } from '@midwatch/core';
+import { QueryObserver, type QueryObserverOptions } from '@tanstack/react-query';
+import { mayAsk, presenceOf, type Runtime } from '../runtime';
+import { findServer, installationKey, serverKey, serversOf } from '../servers';
+import { BACKGROUND_CHECK, dropBackgroundChecks, isChecking, roundKey } from './background';
+import { checkServer } from './round';
+import { isPaused, snapshotOf } from './snapshots';
+import { isFailing } from './verdicts';
+
+const FLEET_INTERVAL_MS = MINUTE;
+const CLOSE_INTERVAL_MS = 15 * SECOND;
+/** Keeps a project from taking its own last reading of the queues for a neighbour's newer one. */
+const SHARING_MARGIN_MS = 10 * SECOND;
+
+function roundQuery(
+  runtime: Runtime,
+  serverId: string,
+  intervalMs = FLEET_INTERVAL_MS,
+): QueryObserverOptions<null> {
+  return {
+    queryKey: roundKey(serverId),
+    queryFn: async ({ client, queryKey, signal }) => {
+      const server = findServer(runtime, serverId);
+      if (server && !isPaused(runtime, server)) {
+        const requested = client.getQueryState(queryKey)?.isInvalidated ?? false;
+        const queuesMaxAgeMs = requested ? 0 : intervalMs - SHARING_MARGIN_MS;
+        await checkServer(runtime, server, { signal, requested, queuesMaxAgeMs });
+      }
+      return null;
+    },
+    refetchInterval: () => {
+      const server = findServer(runtime, serverId);
+      const spared = !server || server.kind === 'cloud' || isFailing(runtime, server);
+      const pauseMs = pauseLeftMs(snapshotOf(runtime, serverId), Date.now());
+      // A timer may fire a little early, and a round that starts within the pause is skipped.
+      return Math.max(spared ? FLEET_INTERVAL_MS : intervalMs, pauseMs + SECOND);
+    },
+    staleTime: FLEET_INTERVAL_MS,
+    gcTime: Infinity,
+    meta: BACKGROUND_CHECK,
+  };
+}
+
+function poll({ queryClient }: Runtime, query: QueryObserverOptions<null>): () => void {
+  return new QueryObserver(queryClient, query).subscribe(() => {});
+}
+
+/**
+ * Checks every saved server now and every 60 s, until the returned function is called. Under Node,
+ * TanStack Query repeats nothing until `environmentManager.setIsServer(() => false)`.
+ */
+export function watchFleet(runtime: Runtime): () => void {
+  const polls = new Map<string, () => void>();
+  function follow(servers: Server[]): void {
+    const ids = new Set(servers.map(({ id }) => id));
+    for (const [id, stop] of polls) {
+      if (ids.has(id)) continue;
+      stop();
+      polls.delete(id);
+    }
+    for (const id of ids) {
+      if (!polls.has(id)) polls.set(id, poll(runtime, roundQuery(runtime, id)));
+    }
+  }
+
+  runtime.queryClient.mount();
+  follow(serversOf(runtime).getState());
+  const stops = [
+    serversOf(runtime).subscribe(follow),
+    // A request that the phone suspends or cuts off would come back as a false Down.
+    presenceOf(runtime).subscribe((presence) => {
+      if (!mayAsk(presence)) dropBackgroundChecks(runtime);
+    }),
+  ];
+  return () => {
+    stops.forEach((stop) => stop());
+    follow([]);
+    dropBackgroundChecks(runtime);
+    runtime.queryClient.unmount();
+  };
+}
+
+/** Checks one server every 15 s, unless it is on Cloud or failing. */
+export function watchServerClosely(runtime: Runtime, serverId: string): () => void {
+  return poll(runtime, roundQuery(runtime, serverId, CLOSE_INTERVAL_MS));
+}
+
+async function joinOrStartRound(runtime: Runtime, server: Server): Promise<void> {
+  const round = new QueryObserver(runtime.queryClient, roundQuery(runtime, server.id));
+  await round.refetch({ cancelRefetch: false });
+}
+
+/** Resolves when the round under way, if there is one, has given its verdict. */
+export async function whenChecked(runtime: Runtime, server: Server): Promise<void> {
+  if (isChecking(runtime, server)) await joinOrStartRound(runtime, server);
+}
+
+/** A round that begins after this call, with the certificate and the time. */
+export async function renewHealth(runtime: Runtime, server: Server): Promise<void> {
+  // Cancelling would restart the 10 s, so impatient taps would keep a hanging server's old verdict.
+  if (isChecking(runtime, server)) await joinOrStartRound(runtime, server);
+  if (!findServer(runtime, server.id) || !mayAsk(presenceOf(runtime).getState())) return;
+  const queryKey = roundKey(server.id);
+  void runtime.queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  await joinOrStartRound(runtime, server);
+}
+
+/** A manual refresh. It renews all that is cached for these servers, and resolves with their verdicts. */
+export async function refreshServers(runtime: Runtime, servers: readonly Server[]): Promise<void> {
+  const rounds = servers.map((server) => renewHealth(runtime, server));
+  for (const server of servers) {
+    for (const queryKey of [serverKey(server.id), installationKey(server)]) {
+      void runtime.queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+    }
+  }
+  await Promise.all(rounds);
+}

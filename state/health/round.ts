@@ -1,0 +1,94 @@
+import type { CallOptions, Timing } from '@midwatch/client';
+import {
+  everyServiceGave,
+  isBadCheck,
+  isNoReply,
+  needsKeyProof,
+  type Round,
+  type Server,
+  SERVICE_NAMES,
+  type ServiceCheck,
+  type Snapshot,
+  withPause,
+  withRound,
+  withServiceCheck,
+} from '@midwatch/core';
+import type { Runtime } from '../runtime';
+import { clientFor } from '../servers';
+import { dropWaitingChecks, outcomeOf } from './background';
+import { checkQueues, readingOf } from './queueChecks';
+import { runSlowChecks } from './slowChecks';
+import { updateSnapshot } from './snapshots';
+
+interface RoundOptions {
+  signal: AbortSignal;
+  /** By the user, rather than by the timer. */
+  requested: boolean;
+  /** How old a reading of the installation's queues may be and still serve this round. */
+  queuesMaxAgeMs: number;
+}
+
+/** One round of checks. It ends with the services and queues; the slow checks may run on. */
+export async function checkServer(
+  runtime: Runtime,
+  server: Server,
+  { signal, requested, queuesMaxAgeMs }: RoundOptions,
+): Promise<void> {
+  const client = clientFor(runtime, server);
+  const options: CallOptions = { lane: 'services', signal };
+  const round: Round = { services: {}, api: null, behindPhoneSec: null };
+  let queuesRead: Promise<boolean> | undefined;
+  let rateLimited = false;
+
+  function update(change: (known: Snapshot, now: number) => Snapshot): void {
+    if (!signal.aborted) updateSnapshot(runtime, server.id, (known) => change(known, Date.now()));
+  }
+
+  async function checkOf(
+    call: Promise<Timing & { status?: 'pass' | 'fail' }>,
+  ): Promise<ServiceCheck> {
+    const { value, failure } = await outcomeOf(call);
+    if (failure?.kind === 'rateLimited') {
+      rateLimited = true;
+      update((known, now) => withPause(known, failure, now));
+    }
+    if (failure) return { state: 'error', failure };
+    round.behindPhoneSec ??= value.behindPhoneSec;
+    return { state: value.status ?? 'pass', pingMs: Math.round(value.roundTripMs) };
+  }
+
+  const services = SERVICE_NAMES.map(async (name) => {
+    const check = await checkOf(client.health(name, options));
+    round.services[name] = check;
+    if (isBadCheck(check, server.kind)) {
+      update((known, now) => withServiceCheck(known, name, check, now));
+    }
+    // The first pass frees a slot and shows that the server can answer, so no time is lost by
+    // waiting for it, and a server that hangs or refuses the key is spared the queue checks.
+    if (check.state === 'pass' && server.kind === 'selfHosted' && !rateLimited && !signal.aborted) {
+      queuesRead ??= checkQueues(runtime, server, queuesMaxAgeMs);
+    }
+  });
+
+  const pinged = outcomeOf(client.ping(options));
+
+  await Promise.all(services);
+  if (everyServiceGave(round.services, ({ kind }) => kind === 'timeout')) {
+    dropWaitingChecks(runtime, server);
+  }
+  if (needsKeyProof(round.services, server.kind)) {
+    round.api = await checkOf(client.proveKey(options));
+  }
+
+  void pinged.then(async ({ value, failure }) => {
+    const version = value?.version ?? null;
+    const reachable = !failure || !isNoReply(failure);
+    update((known) => ({ ...known, reachable, version: version ?? known.version }));
+    const passed = [...Object.values(round.services), round.api].some((c) => c?.state === 'pass');
+    if (passed && !signal.aborted) await runSlowChecks(runtime, server, { requested, version });
+  });
+
+  if (rateLimited || (await queuesRead) === false) return;
+  const reading = queuesRead && readingOf(runtime, server);
+  update((known, now) => withRound(known, { ...round, ...reading }, now));
+}
