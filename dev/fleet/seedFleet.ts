@@ -1,4 +1,4 @@
-import type { Server } from '@midwatch/core';
+import { QUEUE_NAMES, type Server } from '@midwatch/core';
 import {
   addServer,
   readRecord,
@@ -9,7 +9,8 @@ import {
 } from '@midwatch/state';
 import { z } from 'zod';
 
-import { endpointOf } from '../server';
+import { seedQueueHistory } from '../queue-history';
+import { endpointOf, readGauge } from '../server';
 import { DEMO_KEY } from './demoKey';
 import { demoClock } from './hosts';
 import { DEMO_SERVERS, FLEET_SIZES, type DemoServer, type FleetSize } from './servers';
@@ -23,6 +24,20 @@ export function demoBehind({ endpoint, projectId }: Server): DemoServer | undefi
   );
 }
 
+function seedHistory(runtime: Runtime, server: Server, demo: DemoServer): void {
+  const { queues = {}, failedJobs = {} } = demo.switches?.(demoClock.start) ?? {};
+  const past = QUEUE_NAMES.filter((name) => name in queues || name in failedJobs).map((name) => [
+    name,
+    {
+      sizeAt: (at: number) => readGauge(queues[name], at),
+      failedAt: (at: number) => readGauge(failedJobs[name], at),
+    },
+  ]);
+  if (past.length > 0) {
+    seedQueueHistory(runtime, server, Object.fromEntries(past), demo.watchedMinutes);
+  }
+}
+
 /** Saves those of the fleet's servers that are not saved yet. */
 export async function addDemoServers(runtime: Runtime, size: FleetSize): Promise<void> {
   const saved = serversOf(runtime).getState().map(demoBehind);
@@ -31,7 +46,8 @@ export async function addDemoServers(runtime: Runtime, size: FleetSize): Promise
     const { name, host, projectId, version } = demo;
     const kind = version === 'cloud' ? 'cloud' : 'selfHosted';
     const endpoint = endpointOf(host);
-    await addServer(runtime, { name, kind, endpoint, projectId }, DEMO_KEY);
+    const server = await addServer(runtime, { name, kind, endpoint, projectId }, DEMO_KEY);
+    if (kind === 'selfHosted') seedHistory(runtime, server, demo);
   }
 }
 

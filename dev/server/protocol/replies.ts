@@ -5,6 +5,12 @@ import type { AppContext } from './context';
 import { ApiError } from './errors';
 import { atLeast, reportedVersion } from './versions';
 
+const NOT_FOUND_PAGE = `<!DOCTYPE html>
+<html>
+  <head><link rel="icon" href="/images/logos/appwrite-icon.svg"><title>404</title></head>
+  <body>Page not found</body>
+</html>`;
+
 export const JSON_TYPE = { 'Content-Type': 'application/json; charset=UTF-8' };
 
 /** Unlike `c.json`, it keeps 64-bit integers. */
@@ -27,7 +33,7 @@ export function routeNotFound(c: AppContext): Response {
   const { version } = c.env;
   const htmlSince = c.req.path.startsWith('/v1') ? '1.9.5' : '1.7.0';
   return version !== 'cloud' && atLeast(version, htmlSince)
-    ? c.html('<!DOCTYPE html><html><title>404</title><body>Page not found</body></html>', 404)
+    ? c.html(NOT_FOUND_PAGE, 404)
     : answerError(new ApiError(404, 'general_route_not_found', 'Route not found.'), c);
 }
 

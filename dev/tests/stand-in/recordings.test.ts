@@ -91,7 +91,8 @@ function comparable(value, played, field = '') {
 function gist(response, played) {
   if (!response) return 'no reply';
   const { status, headers, body } = response;
-  if (headers['content-type'].includes('html')) return { status, page: true };
+  if (headers['content-type'].includes('html'))
+    return { status, ownPage: body.includes('/images/logos/appwrite-icon.svg') };
   const json = JSON.parse(body);
   if (status < 400) {
     return {
