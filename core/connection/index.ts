@@ -1,1 +1,2 @@
-export {};
+export { isCloudEndpoint, readEndpoint } from './endpoint';
+export * from './serverForm';

@@ -23,6 +23,7 @@ export const test = base.extend({
   ],
 
   /** Puts a stand-in on a loopback socket for this test, and gives a server for `openApp`. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern for its fixtures
   serve: async ({}, provide) => {
     const sockets = [];
     await provide(async (standIn, { delayMs = 0, ...details } = {}) => {

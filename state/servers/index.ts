@@ -3,3 +3,4 @@ export { discardOrphanKeys } from './keys';
 export * from './ownership';
 export * from './saveServer';
 export { findServer, serversOf, useServer, useServers } from './serverList';
+export * from './testConnection';

@@ -1,4 +1,4 @@
-import type { Server } from '@midwatch/core';
+import { isSameProject, type Server } from '@midwatch/core';
 import { nanoid } from 'nanoid/non-secure';
 import type { Runtime } from '../runtime';
 import { settingsOf } from '../settings';
@@ -34,21 +34,25 @@ export async function editServer(
   details: ServerDetails,
   key: string | null,
 ): Promise<Server> {
-  const moved = details.endpoint !== old.endpoint || details.projectId !== old.projectId;
+  const moved = !isSameProject(details, old);
   const id = moved ? nanoid(ID_LENGTH) : old.id;
   const write = (keyRef: string): Server =>
     writeServer(runtime, details, { id, keyRef, createdAt: old.createdAt });
-  const server = key === null ? write(old.keyRef) : await withStoredKey(runtime, key, write);
+  // A move copies the key, so that one cut short leaves two whole servers.
+  const newKey = key ?? (moved ? await runtime.services.vault.read(old.keyRef) : null);
+  const server = newKey === null ? write(old.keyRef) : await withStoredKey(runtime, newKey, write);
 
+  const inPlaceOfOld = moved ? [server, old] : [server];
   serversOf(runtime).setState(
-    (known) => known.map((other) => (other.id === old.id ? server : other)),
+    (known) => known.flatMap((other) => (other.id === old.id ? inPlaceOfOld : other)),
     true,
   );
-  if (moved) forget(runtime, old);
-  else if (key !== null || server.kind !== old.kind) {
+  if (moved) {
+    await removeServer(runtime, old);
+  } else {
     void runtime.queryClient.invalidateQueries({ queryKey: serverKey(id) });
+    if (newKey !== null) await discardKey(runtime, old.keyRef);
   }
-  if (key !== null) await discardKey(runtime, old.keyRef);
   return server;
 }
 

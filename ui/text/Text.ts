@@ -6,6 +6,8 @@ export const Text = styled(BaseText, {
   fontFamily: 'regular',
   fontSize: 15,
   lineHeight: 1.35,
+  // A browser would centre it inside a button.
+  textAlign: 'left',
   variants: {
     variant: {
       largeTitle: { fontFamily: 'bold', fontSize: 32, lineHeight: 1.2, letterSpacing: -0.6 },

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { type Server, serverSchema } from '../model';
+import { type EndpointReading, isCloudEndpoint, isSameHost, readEndpoint } from './endpoint';
+import { cleanPasted, looksLikeKey } from './pasted';
+
+const NAME_MAX_LENGTH = 40;
+const KEY_MAX_LENGTH = 8000;
+
+/** The form's error messages are these codes; the screen has their words. */
+export type FormProblem =
+  | Exclude<EndpointReading['kind'], 'endpoint'>
+  | 'nameEmpty'
+  | 'nameTooLong'
+  | 'projectEmpty'
+  | 'projectInvalid'
+  | 'keyEmpty'
+  | 'keyInvalid'
+  | 'keyTooLong'
+  | 'keyNeededAgain';
+
+const problem = (code: FormProblem): string => code;
+const isNoKey = (text: string): boolean => !looksLikeKey(text);
+
+const name = z
+  .string()
+  .overwrite((typed) =>
+    typed
+      .normalize('NFC')
+      .replace(/[\s\u200b]+/g, ' ')
+      .trim(),
+  )
+  .min(1, problem('nameEmpty'))
+  .refine(isNoKey, problem('keyMisplaced'))
+  .refine((text) => [...text].length <= NAME_MAX_LENGTH, problem('nameTooLong'));
+
+const projectId = z
+  .string()
+  .overwrite(cleanPasted)
+  .min(1, problem('projectEmpty'))
+  .refine(isNoKey, problem('keyMisplaced'))
+  .regex(/^[a-z\d][\w.-]{0,35}$/i, problem('projectInvalid'));
+
+function cleanKey(typed: string): string {
+  const key = cleanPasted(typed);
+  // A terminal or an e-mail wraps a long key over several lines.
+  const joined = key.replace(/\s+/g, '');
+  return /^(?:standard_)?[\da-f]{64,}$/.test(joined) ? joined : key;
+}
+
+const key = z
+  .string()
+  .max(KEY_MAX_LENGTH, { error: problem('keyTooLong'), abort: true })
+  .overwrite(cleanKey)
+  .regex(/^[!-~]*$/, problem('keyInvalid'))
+  .refine((text) => !text.includes('...'), problem('keyInvalid'));
+
+export interface ServerForm extends Pick<Server, 'name' | 'kind' | 'endpoint' | 'projectId'> {
+  /** Empty keeps the saved key. */
+  key: string;
+}
+
+/** Cleans and checks the Add and Edit Server form. `saved` is the server being edited. */
+export function serverFormSchema(
+  allowLoopbackHttp: boolean,
+  saved?: Server,
+): z.ZodType<ServerForm, ServerForm> {
+  const endpoint = z.string().transform((typed, context) => {
+    const reading = readEndpoint(typed, allowLoopbackHttp);
+    if (reading.kind === 'endpoint') return reading.endpoint;
+    context.addIssue(problem(reading.kind));
+    return z.NEVER;
+  });
+  return z
+    .object({
+      name,
+      kind: serverSchema.shape.kind,
+      endpoint,
+      projectId,
+      key: saved ? key : key.min(1, problem('keyEmpty')),
+    })
+    .refine((form) => form.projectId !== form.key, {
+      path: ['projectId'],
+      error: problem('keyMisplaced'),
+    })
+    .refine((form) => !saved || form.key !== '' || isSameHost(form.endpoint, saved.endpoint), {
+      path: ['key'],
+      error: problem('keyNeededAgain'),
+    })
+    .transform((form) => ({ ...form, kind: isCloudEndpoint(form.endpoint) ? 'cloud' : form.kind }));
+}
+
+export function isSameProject(a: Pick<Server, 'endpoint' | 'projectId'>, b: typeof a): boolean {
+  return a.endpoint === b.endpoint && a.projectId === b.projectId;
+}

@@ -1,0 +1,2 @@
+export { EditServerScreen } from './screens/EditServerScreen';
+export { ServerFormScreen } from './screens/ServerFormScreen';

@@ -1,0 +1,81 @@
+import type { FormProblem } from '@midwatch/core';
+import { defineStrings } from '@midwatch/ui';
+
+export const t = defineStrings('servers', {
+  addTitle: 'Add server',
+  editTitle: 'Edit server',
+  cancel: 'Cancel',
+  save: 'Save',
+  cloud: 'Cloud',
+  selfHosted: 'Self-hosted',
+  name: 'Name',
+  endpoint: 'Endpoint URL',
+  projectId: 'Project ID',
+  key: 'API key',
+  nameExample: 'What your team calls it',
+  cloudExample: 'https://fra.cloud.appwrite.io/v1',
+  selfHostedExample: 'https://appwrite.example.com/v1',
+  projectExample: 'From the project’s settings',
+  keyExample: 'Paste its secret',
+  keyKept: 'Leave empty to keep the saved one',
+  showKey: 'Show key',
+  hideKey: 'Hide key',
+  keyStays: 'The key stays in this phone’s secure storage.',
+  useEndpoint: 'Use {{endpoint}}',
+  useEndpointAndProject: 'Use {{endpoint}} and project {{projectId}}',
+
+  whichScopes: 'Which scopes does it need?',
+  guideTitle: 'Make a read-only key',
+  guideSteps:
+    'In the Appwrite console, open the project’s Overview, then API keys, and create one with these scopes. Leave out any part that you will not use.',
+  guideWrite: 'Write mode also needs documents.write. Without it, this key can change nothing.',
+  done: 'Done',
+
+  testConnection: 'Test connection',
+  connected: 'Connected to Appwrite {{version}} in {{ms, number}} ms',
+  health: 'Health',
+  functions: 'Functions and runs',
+  databases: 'Databases',
+  storage: 'Storage',
+  users: 'Users',
+  granted: 'Granted',
+  missing: 'Missing',
+  unknown: 'Not known',
+  addScopes_one: 'Add the {{scopes}} scope to this key',
+  addScopes_other: 'Add these scopes to this key: {{scopes}}',
+  writeScope: 'Write scope',
+  writeScopeWhy: 'Only a write could prove it',
+  notTested: 'Not tested',
+
+  saveFailed: 'The server was not saved',
+  deleteFailed: 'The server was not deleted',
+  storageRefused: 'This phone’s storage refused the write. Free some space, then try again.',
+  duplicateTitle: 'Already saved as {{name}}',
+  duplicateDetail: 'It has the same endpoint and project. A second copy is checked separately.',
+  keepBoth: 'Keep both',
+  deleteServer: 'Delete server',
+  deleteTitle: 'Delete {{name}}?',
+  deleteDetail:
+    'Its key, its last verdict and its history leave this phone. Nothing changes on the server.',
+  delete: 'Delete',
+});
+
+export const problemText = defineStrings('serverProblems', {
+  nameEmpty: 'Give the server a name.',
+  nameTooLong: 'Use at most 40 characters.',
+  endpointEmpty: 'Enter the server’s address.',
+  endpointInvalid:
+    'This is not a web address. It should look like https://appwrite.example.com/v1.',
+  endpointTooLong: 'An address has at most 2,000 characters.',
+  endpointHasLogin: 'Remove the user name and password before the @.',
+  notHttps: 'Midwatch uses HTTPS only, so that the key cannot be read on its way.',
+  consoleLink: 'This is a console link. Check the offer below: older links omit the region.',
+  keyMisplaced: 'This looks like a key. It belongs in the last field only.',
+  projectEmpty: 'Enter the project’s ID.',
+  projectInvalid:
+    'An ID has up to 36 letters, digits, dots, hyphens or underscores. It is not the project’s name.',
+  keyEmpty: 'Paste the key’s secret.',
+  keyInvalid: 'This has spaces, dots or other marks that no key has. Copy the whole secret again.',
+  keyTooLong: 'A key has at most 8,000 characters.',
+  keyNeededAgain: 'The host has changed, so enter the key again.',
+} satisfies Record<FormProblem, string>);
