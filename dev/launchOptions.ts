@@ -12,6 +12,10 @@ export type LaunchOptions = z.infer<typeof optionsSchema>;
 
 /** From the page's address in a browser; the defaults on a phone. */
 export function readLaunchOptions(): LaunchOptions {
-  const query = Platform.OS === 'web' ? window.location.search : '';
-  return optionsSchema.parse(Object.fromEntries(new URLSearchParams(query)));
+  if (Platform.OS !== 'web') return optionsSchema.parse({});
+  const query = new URLSearchParams(window.location.search);
+  const [visit] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
+  // A reload is a relaunch, which must not take back what was bought since.
+  if (visit?.type === 'reload') query.delete('tier');
+  return optionsSchema.parse(Object.fromEntries(query));
 }
