@@ -3,6 +3,7 @@ import { Root } from '@midwatch/mobile/root/Root';
 import { createRuntime, discardOrphanKeys } from '@midwatch/state';
 import { registerRootComponent } from 'expo';
 import { type ReactNode, useEffect, useState } from 'react';
+import { AdConsentForm } from './ads';
 import { DeviceAuthPrompt } from './device-auth';
 import { seedFleet } from './fleet';
 import { readLaunchOptions } from './launchOptions';
@@ -22,6 +23,7 @@ function DevApp(): ReactNode {
       {seeded && (
         <Root runtime={runtime}>
           <DevPanel />
+          <AdConsentForm />
         </Root>
       )}
       <DeviceAuthPrompt />
