@@ -44,6 +44,11 @@ const readUnlessName: Reader = (text, index, field) => {
 const readUnlessWord: Reader = (text, index, field) =>
   isSentence(text.slice(index, index + 80)) ? null : readValue(text, index, field);
 
+const readFolded: Reader = (text, index, field) => {
+  const value = readValue(text, index, field);
+  return value && { ...(readIndented(text, value.end, field.lead.length) ?? value), start: index };
+};
+
 const readContent =
   (read: (text: string, index: number) => Span): Reader =>
   (text, index, { kind }) =>
@@ -90,12 +95,7 @@ export const FORMS: Form[] = [
     link: /: (?=\w[^\r\n]{60,200}\n)/y,
     lead: /^ *$/,
     name: /pass|secret/i,
-    read: (text, index, field) => {
-      const value = readValue(text, index, field);
-      return (
-        value && { ...(readIndented(text, value.end, field.lead.length) ?? value), start: index }
-      );
-    },
+    read: readFolded,
   },
   // A value on the next line, as var_dump prints it
   {
