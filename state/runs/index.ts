@@ -1,1 +1,7 @@
-export {};
+export * from './countReadings';
+export { hasRunNote, refreshRuns } from './counts';
+export * from './lists';
+export * from './readRunCounts';
+export * from './useFunctions';
+export * from './useRunLists';
+export * from './watchRunCounts';

@@ -1,0 +1,89 @@
+import {
+  type Amount,
+  type Failure,
+  noServiceAnswers,
+  oldestRunAt,
+  type RunCounts,
+  type Server,
+  totalRuns,
+  whyNothingCounted,
+} from '@midwatch/core';
+import { notifyManager, replaceEqualDeep } from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { snapshotOf } from '../health/snapshots';
+import { perRuntime, type Runtime, useRuntime } from '../runtime';
+import { cachedCounts } from './counts';
+
+type Reading<Figures> =
+  { state: 'counting' } | { state: 'unread'; failure: Failure } | ({ state: 'read' } & Figures);
+
+/** With a `silence`, the counts are from before the server stopped answering. */
+type Counted = Reading<{ counts: RunCounts; silence: Failure | null }>;
+export type CountReading = Counted & { server: Server };
+
+/** Why the server is being spared, if it is. */
+function silenceOf(runtime: Runtime, server: Server): Failure | null {
+  const { pause, services } = snapshotOf(runtime, server.id);
+  if (pause) return { kind: 'rateLimited' };
+  return noServiceAnswers(services) && services.db?.state === 'error' ? services.db.failure : null;
+}
+
+function takeReading(runtime: Runtime, server: Server): Counted {
+  const counts = cachedCounts(runtime, server);
+  const silence = silenceOf(runtime, server);
+  if (!counts) return silence ? { state: 'unread', failure: silence } : { state: 'counting' };
+  const failure = whyNothingCounted(counts);
+  return failure ? { state: 'unread', failure } : { state: 'read', counts, silence };
+}
+
+const readingsOf = perRuntime(() => new WeakMap<Server, CountReading>());
+
+/** It is the same object for as long as it says the same. */
+export function countReadingOf(runtime: Runtime, server: Server): CountReading {
+  const readings = readingsOf(runtime);
+  const reading = replaceEqualDeep(readings.get(server), {
+    server,
+    ...takeReading(runtime, server),
+  });
+  readings.set(server, reading);
+  return reading;
+}
+
+function useFromCache<Value>(read: (runtime: Runtime) => Value): Value {
+  const runtime = useRuntime();
+  const subscribe = useCallback(
+    (listener: () => void) =>
+      runtime.queryClient
+        .getQueryCache()
+        .subscribe(({ type }) => type === 'updated' && notifyManager.schedule(listener)),
+    [runtime],
+  );
+  return useSyncExternalStore(subscribe, () => read(runtime));
+}
+
+/** Observes only: `watchRunCounts` does the asking. */
+export function useCountReading(server: Server): CountReading {
+  return useFromCache((runtime) => countReadingOf(runtime, server));
+}
+
+export function useCountReadings(servers: readonly Server[]): CountReading[] {
+  return useFromCache(
+    useShallow((runtime) => servers.map((server) => countReadingOf(runtime, server))),
+  );
+}
+
+export type WaitingRuns = Reading<Amount & { oldestAt: number | null }>;
+
+/** The runs of the last 24 hours that are still waiting or processing. */
+export function useWaitingRuns(server: Server): WaitingRuns {
+  const reading = useCountReading(server);
+  if (reading.state !== 'read') return reading;
+  if (reading.silence) return { state: 'unread', failure: reading.silence };
+  const { functions } = reading.counts;
+  return {
+    state: 'read',
+    ...totalRuns(functions, 'unfinished'),
+    oldestAt: oldestRunAt(functions, 'unfinished'),
+  };
+}

@@ -1,0 +1,78 @@
+import type { Lane } from '@midwatch/client';
+import {
+  countFailures,
+  countLifetime,
+  isYoungerThan,
+  type LoadedRuns,
+  type RunCounts,
+  runNotes,
+  sameTrouble,
+  type Server,
+} from '@midwatch/core';
+import type { UseQueryOptions } from '@tanstack/react-query';
+import { pauseChecks } from '../health/snapshots';
+import { mayAsk, presenceOf, type Runtime } from '../runtime';
+import { countsKey, functionsKey, listsKey, runsKey } from './keys';
+import { readRunCounts } from './readRunCounts';
+
+/** Give a `lane` unless the user asked for the count. */
+export function countsQuery(
+  runtime: Runtime,
+  server: Server,
+  lane?: Lane,
+): UseQueryOptions<RunCounts> {
+  const { queryClient } = runtime;
+  return {
+    queryKey: countsKey(server.id),
+    queryFn: async ({ signal }) => {
+      const counts = await readRunCounts(runtime, server, {
+        signal,
+        lane,
+        onFunctions: (functions) => queryClient.setQueryData(functionsKey(server.id), functions),
+      });
+      if (!signal.aborted) followCounts(runtime, server, counts);
+      return counts;
+    },
+    staleTime: ({ state }) => (state.data ? countLifetime(state.data, server.kind) : 0),
+    gcTime: Infinity,
+  };
+}
+
+function followCounts(runtime: Runtime, server: Server, counts: RunCounts): void {
+  const limited = countFailures(counts).find(({ kind }) => kind === 'rateLimited');
+  if (limited) pauseChecks(runtime, server, limited);
+
+  const before = cachedCounts(runtime, server);
+  if (!before || counts.failure || sameTrouble(before, counts)) return;
+  void runtime.queryClient.invalidateQueries(
+    {
+      queryKey: listsKey(server.id),
+      // What somebody has paged through is renewed only when they ask.
+      predicate: ({ state }) => !(state.data as LoadedRuns | undefined)?.extended,
+    },
+    { cancelRefetch: false },
+  );
+}
+
+export function cachedCounts(runtime: Runtime, server: Server): RunCounts | undefined {
+  return runtime.queryClient.getQueryData(countsKey(server.id));
+}
+
+/** Whether the server has stuck runs, or runs that failed in the last hour. It asks nothing. */
+export function hasRunNote(runtime: Runtime, server: Server, now: number): boolean {
+  const counts = cachedCounts(runtime, server);
+  return counts !== undefined && runNotes(counts, now).length > 0;
+}
+
+/** Renews a server's counts and whichever of its runs are on show. */
+export async function refreshRuns(runtime: Runtime, server: Server): Promise<void> {
+  if (!mayAsk(presenceOf(runtime).getState())) return;
+  await runtime.queryClient.invalidateQueries({ queryKey: runsKey(server.id) });
+}
+
+export function areCountsDue(runtime: Runtime, server: Server): boolean {
+  const state = runtime.queryClient.getQueryState<RunCounts>(countsKey(server.id));
+  if (state && state.fetchStatus !== 'idle') return false;
+  if (!state?.data || state.isInvalidated) return true;
+  return !isYoungerThan(countLifetime(state.data, server.kind), state.data.takenAt, Date.now());
+}

@@ -1,0 +1,133 @@
+import type { CallOptions, ExecutionFilter, ServerReader } from '@midwatch/client';
+import {
+  concernsOneFunction,
+  DAY,
+  dueAt,
+  FAILED_OR_UNFINISHED,
+  type Failure,
+  failureOf,
+  type FunctionCount,
+  HOUR,
+  isStuck,
+  type Page,
+  type RunCounts,
+  type RunTally,
+  type Server,
+  type ServerFunction,
+  stuckBefore,
+  UNFINISHED,
+} from '@midwatch/core';
+import type { Runtime } from '../runtime';
+import { clientFor } from '../servers';
+import { AT_ONCE, inTurns } from './inTurns';
+
+const FUNCTIONS_A_PAGE = 100;
+/** Unfinished runs have no output yet, so a few of them weigh little more than a count. */
+const UNFINISHED_SAMPLE = 10;
+
+const QUIET: RunTally = {
+  failed: 0,
+  failedLastHour: 0,
+  unfinished: 0,
+  stuck: 0,
+  oldestUnfinishedAt: null,
+};
+
+/** Makes one request. */
+type Ask = <Reply>(
+  call: (client: ServerReader, options: CallOptions) => Promise<Reply>,
+) => Promise<Reply>;
+
+interface CountOptions extends CallOptions {
+  /** Called once the functions are known, before they are counted. */
+  onFunctions?: (functions: ServerFunction[]) => void;
+}
+
+/** Counts a server's failed and unfinished runs. It downloads no logs, and never rejects. */
+export async function readRunCounts(
+  runtime: Runtime,
+  server: Server,
+  { onFunctions, ...options }: CountOptions = {},
+): Promise<RunCounts> {
+  const takenAt = Date.now();
+  let requests = 0;
+  const ask: Ask = (call) => {
+    requests += 1;
+    return call(clientFor(runtime, server), options);
+  };
+  try {
+    const listed = await listAllFunctions(ask);
+    onFunctions?.(listed);
+    const functions = await countEach(ask, listed, takenAt);
+    return { takenAt, functions, failure: null, requests };
+  } catch (error) {
+    return { takenAt, functions: [], failure: failureOf(error), requests };
+  }
+}
+
+async function listAllFunctions(ask: Ask): Promise<ServerFunction[]> {
+  const functions: ServerFunction[] = [];
+  let after: string | null = null;
+  do {
+    const page: Page<ServerFunction> = await ask((client, options) =>
+      client.listFunctions({ ...options, after, limit: FUNCTIONS_A_PAGE }),
+    );
+    functions.push(...page.items);
+    after = page.items.length > 0 ? page.next : null;
+  } while (after !== null);
+  return functions;
+}
+
+async function countEach(
+  ask: Ask,
+  functions: ServerFunction[],
+  now: number,
+): Promise<FunctionCount[]> {
+  const counts = new Map<ServerFunction, FunctionCount>();
+  let stoppedBy: Failure = { kind: 'cancelled' };
+  await inTurns([...functions], AT_ONCE, async (fn) => {
+    try {
+      counts.set(fn, { fn, tally: await tallyOf(ask, fn, now) });
+      return true;
+    } catch (error) {
+      const failure = failureOf(error);
+      counts.set(fn, { fn, failure });
+      if (concernsOneFunction(failure)) return true;
+      stoppedBy = failure;
+      return false;
+    }
+  });
+  return functions.map((fn) => counts.get(fn) ?? { fn, failure: stoppedBy });
+}
+
+/** A quiet function costs one request. Each further one is sent only if it can tell something. */
+async function tallyOf(ask: Ask, fn: ServerFunction, now: number): Promise<RunTally> {
+  const lastDay = { functionId: fn.id, createdAfter: now - DAY };
+  const count = (filter: Omit<ExecutionFilter, 'functionId'>): Promise<number> =>
+    ask((client, options) => client.countExecutions({ ...lastDay, ...filter }, options));
+
+  if ((await count({ statuses: FAILED_OR_UNFINISHED })) === 0) return QUIET;
+
+  const page = await ask((client, options) =>
+    client.listExecutions(
+      { ...lastDay, statuses: UNFINISHED },
+      { ...options, oldestFirst: true, limit: UNFINISHED_SAMPLE },
+    ),
+  );
+  const oldest = page.items;
+  const createdBefore = stuckBefore(fn, now);
+  const allAreOld = page.next !== null && oldest.every((run) => run.createdAt < createdBefore);
+  const oldUnseen = allAreOld
+    ? (await count({ statuses: UNFINISHED, createdBefore })) - oldest.length
+    : 0;
+
+  const failedOnly = { statuses: ['failed'], except: page.total > 0 ? UNFINISHED : [] } as const;
+  const failed = await count(failedOnly);
+  return {
+    failed,
+    failedLastHour: failed > 0 ? await count({ ...failedOnly, createdAfter: now - HOUR }) : 0,
+    unfinished: page.total,
+    stuck: oldest.filter((run) => isStuck(run, fn, now)).length + Math.max(oldUnseen, 0),
+    oldestUnfinishedAt: oldest.length > 0 ? Math.min(...oldest.map(dueAt)) : null,
+  };
+}
