@@ -1,0 +1,34 @@
+import type { RunGap } from '@midwatch/state';
+import { Footnote } from '@midwatch/ui';
+import type { ReactNode } from 'react';
+import { describeFailure } from '../../common';
+import { t } from '../strings';
+
+function nameOf({ server, fn }: RunGap, inFleet?: boolean): string {
+  if (!fn) return server.name;
+  return inFleet ? t('onServer', { name: fn.name, server: server.name }) : fn.name;
+}
+
+/** Names all that a view leaves out, with a line for each reason. */
+export function GapNotes({
+  gaps,
+  inFleet,
+}: {
+  gaps: readonly RunGap[];
+  inFleet?: boolean;
+}): ReactNode {
+  const namesByReason = new Map<string, string[]>();
+  for (const gap of gaps) {
+    const reason =
+      typeof gap.reason === 'string' ? t(`gap_${gap.reason}`) : describeFailure(gap.reason).title;
+    const names = namesByReason.get(reason) ?? [];
+    names.push(nameOf(gap, inFleet));
+    namesByReason.set(reason, names);
+  }
+  return [...namesByReason].map(([reason, names]) => (
+    <Footnote
+      key={reason}
+      text={t('notIncluded', { names: names.join(', '), count: names.length, reason })}
+    />
+  ));
+}

@@ -1,0 +1,24 @@
+import type { Run } from '@midwatch/core';
+import { formatAgo, Row } from '@midwatch/ui';
+import type { ReactNode } from 'react';
+import { describeOutcome, dotted } from '../words';
+
+interface RunRowProps {
+  run: Run;
+  title: string;
+  now: number;
+  onPress: () => void;
+  children?: ReactNode;
+}
+
+export function RunRow({ run, now, ...row }: RunRowProps): ReactNode {
+  return (
+    <Row
+      {...row}
+      testID="run-row"
+      titleVariant="mono"
+      lines={2}
+      subtitle={dotted(formatAgo(run.createdAt, now), describeOutcome(run))}
+    />
+  );
+}

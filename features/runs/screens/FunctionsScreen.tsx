@@ -1,0 +1,43 @@
+import { useFunctions } from '@midwatch/state';
+import { EmptyState, PagedList, Screen, ScreenTitle } from '@midwatch/ui';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactNode } from 'react';
+import { QueryPlaceholder, StaleNotice, useRouteServer } from '../../common';
+import { FunctionRow } from '../components/FunctionRow';
+import { RefreshButton } from '../components/RefreshButton';
+import { t } from '../strings';
+
+export function FunctionsScreen(): ReactNode {
+  const functions = useFunctions(useRouteServer());
+  const { items } = functions;
+  return (
+    <Screen>
+      <PagedList
+        items={items ?? []}
+        keyOf={({ fn }) => fn.id}
+        renderRow={(listed) => <FunctionRow {...listed} />}
+        onRefresh={functions.refetch}
+        header={
+          <>
+            <ScreenTitle
+              title={t('functions')}
+              subtitle={items?.length ? t('functionsSubtitle', { count: items.length }) : undefined}
+            >
+              <RefreshButton query={functions} />
+            </ScreenTitle>
+            {items && <StaleNotice query={functions} />}
+          </>
+        }
+        footer={
+          items ? (
+            items.length === 0 && (
+              <EmptyState icon={Zap} title={t('noFunctions')} detail={t('noFunctionsDetail')} />
+            )
+          ) : (
+            <QueryPlaceholder query={functions} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

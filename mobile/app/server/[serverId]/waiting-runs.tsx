@@ -1,0 +1,2 @@
+export { WaitingRunsScreen as default } from '@midwatch/features/runs';
+export { CrashedScreen as ErrorBoundary } from '@midwatch/features/dead-ends';
