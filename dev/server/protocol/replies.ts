@@ -5,11 +5,7 @@ import type { AppContext } from './context';
 import { ApiError } from './errors';
 import { atLeast, reportedVersion } from './versions';
 
-const NOT_FOUND_PAGE = `<!DOCTYPE html>
-<html>
-  <head><link rel="icon" href="/images/logos/appwrite-icon.svg"><title>404</title></head>
-  <body>Page not found</body>
-</html>`;
+const OWN_ICON = '<link rel="icon" href="/images/logos/appwrite-icon.svg">';
 
 export const JSON_TYPE = { 'Content-Type': 'application/json; charset=UTF-8' };
 
@@ -32,9 +28,11 @@ export function answerError(error: Error, c: AppContext): Response {
 export function routeNotFound(c: AppContext): Response {
   const { version } = c.env;
   const htmlSince = c.req.path.startsWith('/v1') ? '1.9.5' : '1.7.0';
-  return version !== 'cloud' && atLeast(version, htmlSince)
-    ? c.html(NOT_FOUND_PAGE, 404)
-    : answerError(new ApiError(404, 'general_route_not_found', 'Route not found.'), c);
+  if (version === 'cloud' || !atLeast(version, htmlSince)) {
+    return answerError(new ApiError(404, 'general_route_not_found', 'Route not found.'), c);
+  }
+  const icon = atLeast(version, '1.8.0') ? OWN_ICON : '';
+  return c.html(`<!DOCTYPE html><html><head>${icon}</head><body>Page not found</body></html>`, 404);
 }
 
 /** A time as Appwrite writes it: 2027-01-07T19:21:12.594+00:00. */
