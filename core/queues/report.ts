@@ -38,9 +38,8 @@ export function reportQueue(
   now: number,
 ): QueueReport {
   const size = depth.state === 'read' ? depth.size : null;
-  // Samples that do not lead up to this very size tell of an earlier time.
   const latest = samples.at(-1);
-  const isCurrent = latest?.size === size && Math.abs(now - latest.at) <= QUEUE_GAP_MS;
+  const isCurrent = size !== null && latest && Math.abs(now - latest.at) <= QUEUE_GAP_MS;
   const start = isCurrent ? stretchStart(samples) : samples.length;
   const stretch = samples.slice(start);
   const watchedMs = now - (stretch[0]?.at ?? now);
@@ -49,12 +48,18 @@ export function reportQueue(
     name: depth.name,
     size,
     failure: depth.state === 'failed' ? depth.failure : null,
-    reading: size === null ? null : size === 0 ? { kind: 'empty' } : readQueue(stretch),
-    stalledMs: stalledFor(stretch),
+    reading: size === null ? null : readingAt(size, stretch),
+    stalledMs: size ? stalledFor(stretch) : null,
     failedJobs: readFailedJobs(failedCounts, now),
     lastVisit: watchedMs < LAST_VISIT_MATTERS_MS ? (samples[start - 1] ?? null) : null,
     recent: stretch.filter(({ at }) => now - at <= HOUR),
   };
+}
+
+/** While a check is under way, the size on show and the latest sample may differ. */
+function readingAt(size: number, stretch: QueueSamples): QueueReading {
+  if (size === 0) return { kind: 'empty' };
+  return stretch.at(-1)?.size ? readQueue(stretch) : { kind: 'tooFewSamples' };
 }
 
 /** A queue holds jobs, and what it is doing is not yet plain. */

@@ -1,0 +1,38 @@
+import { needsAttention, type QueueReport } from '@midwatch/core';
+import { Row } from '@midwatch/ui';
+import { type ReactNode, useState } from 'react';
+import { t } from '../strings';
+import { QueueRow } from './QueueRow';
+
+interface FoldedQueueRowsProps {
+  serverId: string;
+  stale: boolean;
+  reports: QueueReport[];
+}
+
+function isIdle(report: QueueReport): boolean {
+  return report.size === 0 && !needsAttention(report);
+}
+
+/** A row for each queue, with the empty ones folded away at the end. */
+export function FoldedQueueRows({ serverId, reports, stale }: FoldedQueueRowsProps): ReactNode {
+  const [unfolded, setUnfolded] = useState(false);
+  const idle = reports.filter(isIdle);
+  const listed = [...reports.filter((report) => !isIdle(report)), ...(unfolded ? idle : [])];
+
+  return (
+    <>
+      {listed.map((report) => (
+        <QueueRow key={report.name} serverId={serverId} report={report} stale={stale} />
+      ))}
+      {idle.length > 0 && (
+        <Row
+          title={unfolded ? t('hideEmpty') : t('showEmpty', { count: idle.length })}
+          titleColor="accent"
+          chevron={false}
+          onPress={() => setUnfolded(!unfolded)}
+        />
+      )}
+    </>
+  );
+}

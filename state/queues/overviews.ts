@@ -1,0 +1,59 @@
+import {
+  currentReports,
+  type FleetQueueGroups,
+  groupFleetQueues,
+  type QueueHistories,
+  type QueueOverview,
+  raisesQueueNote,
+  SECOND,
+  type Server,
+  surveyQueues,
+} from '@midwatch/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { snapshotOf, verdictOf } from '../health';
+import { perRuntime, type Runtime } from '../runtime';
+import { serversOf } from '../servers';
+import { historiesQuery } from './history';
+
+/** Time alone changes an overview, as its samples and failures age. */
+const AGEING_STEP_MS = 5 * SECOND;
+
+const latestOverviewsOf = perRuntime(
+  () => new WeakMap<Server, { inputs: unknown[]; overview: QueueOverview }>(),
+);
+const latestFleetOf = perRuntime((): { groups?: FleetQueueGroups } => ({}));
+
+/** From the cache alone. It is the same object for as long as it says the same. */
+export function queueOverviewOf(runtime: Runtime, server: Server, now: number): QueueOverview {
+  const snapshot = snapshotOf(runtime, server.id);
+  const histories = runtime.queryClient.getQueryData<QueueHistories>(
+    historiesQuery(server).queryKey,
+  );
+  const { stale } = verdictOf(runtime, server);
+  const inputs = [snapshot, histories, stale, Math.floor(now / AGEING_STEP_MS)];
+
+  const latest = latestOverviewsOf(runtime).get(server);
+  if (latest?.inputs.every((input, index) => input === inputs[index])) return latest.overview;
+  const overview = replaceEqualDeep(
+    latest?.overview,
+    surveyQueues(snapshot, server.kind, histories ?? {}, { now, stale }),
+  );
+  latestOverviewsOf(runtime).set(server, { inputs, overview });
+  return overview;
+}
+
+/** Whether a queue has stalled or has new failed jobs. */
+export function hasQueueNote(runtime: Runtime, server: Server, now: number): boolean {
+  return currentReports(queueOverviewOf(runtime, server, now)).some(raisesQueueNote);
+}
+
+export function fleetQueuesOf(runtime: Runtime, now: number): FleetQueueGroups {
+  const latest = latestFleetOf(runtime);
+  latest.groups = replaceEqualDeep(
+    latest.groups,
+    groupFleetQueues(serversOf(runtime).getState(), (server) =>
+      queueOverviewOf(runtime, server, now),
+    ),
+  );
+  return latest.groups;
+}
