@@ -1,3 +1,4 @@
+export * from './fleet';
 export * from './measures';
 export * from './news';
 export type { Reason } from './reasons';

@@ -4,6 +4,7 @@ import { certificateCountdown, clockDrift, type Countdown, type Drift } from './
 import {
   everyServiceGave,
   findingOf,
+  isShutOut,
   lacksHealthScope,
   needsKeyProof,
   noServiceAnswers,
@@ -69,7 +70,7 @@ function queueReasons({ queues, queuesReadAt }: Snapshot): Reason[] {
 export function reasonsOf(snapshot: Snapshot, kind: ServerKind, now: number): Reason[] {
   const reasons = serviceReasons(snapshot, kind);
   // With no way in, the other figures date from an earlier check and decide nothing.
-  const shutOut = everyServiceGave(snapshot.services, () => true) && snapshot.api?.state !== 'pass';
+  const shutOut = isShutOut(snapshot);
 
   // An expiry that was coming may be why a server has gone silent.
   const countdown = certificateCountdown(snapshot, now);

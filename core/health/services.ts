@@ -1,5 +1,5 @@
 import { type Failure, type FailureKind, type ServerKind, SERVICE_NAMES } from '../model';
-import type { ServiceCheck, ServiceChecks } from './snapshot';
+import type { ServiceCheck, ServiceChecks, Snapshot } from './snapshot';
 
 /** What one check's answer says about the server. */
 export type Finding =
@@ -83,4 +83,15 @@ export function lacksHealthScope(services: ServiceChecks): boolean {
 /** Whether the verdict rests on the proof of the key, because Cloud showed no service. */
 export function needsKeyProof(services: ServiceChecks, serverKind: ServerKind): boolean {
   return serverKind === 'cloud' && allRefused(services) && !lacksHealthScope(services);
+}
+
+/** Whether the latest checks found no way in: no service gave a status, and no key was proved. */
+export function isShutOut({ services, api }: Pick<Snapshot, 'services' | 'api'>): boolean {
+  return everyServiceGave(services, () => true) && api?.state !== 'pass';
+}
+
+/** A refusal reads as Cloud's own only where something else has shown that the key is good. */
+export function shownFinding(snapshot: Snapshot, check: ServiceCheck, kind: ServerKind): Finding {
+  const keyInDoubt = isShutOut(snapshot) && allRefused(snapshot.services);
+  return findingOf(check, keyInDoubt ? 'selfHosted' : kind);
 }

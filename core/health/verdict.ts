@@ -35,6 +35,10 @@ const STATUS_OF: Record<Reason['type'], ServerStatus> = {
   rateLimited: 'healthy',
 };
 
+export function statusOfReason({ type }: Reason): ServerStatus {
+  return STATUS_OF[type];
+}
+
 /** Sorts the worst first. */
 export function compareStatuses(a: ServerStatus, b: ServerStatus): number {
   return WORST_FIRST.indexOf(a) - WORST_FIRST.indexOf(b);

@@ -1,7 +1,8 @@
-import { type Failure, failureOf, type Server } from '@midwatch/core';
+import { type Failure, failureOf, noServiceAnswers, type Server } from '@midwatch/core';
 import { type QueryKey, QueryObserver } from '@tanstack/react-query';
 import type { Runtime } from '../runtime';
 import { installationKey, serverKey } from '../servers';
+import { projectsBeside, snapshotOf } from './snapshots';
 
 /** The `meta` of a query that is dropped when its server hangs or nobody is watching. */
 export const BACKGROUND_CHECK = { background: true };
@@ -19,12 +20,20 @@ export function dropBackgroundChecks({ queryClient }: Runtime): void {
   });
 }
 
-/** Drops one server's background checks, but for the round that found it hanging. */
-export function dropWaitingChecks({ queryClient }: Runtime, server: Server): void {
-  void queryClient.cancelQueries({
-    queryKey: serverKey(server.id),
-    predicate: ({ meta, queryKey }) => meta === BACKGROUND_CHECK && queryKey.at(-1) !== ROUND,
-  });
+/**
+ * Drops a hanging server's background checks, but for the round that found it so. Those of its
+ * installation go too, unless another project there still answers.
+ */
+export function dropWaitingChecks(runtime: Runtime, server: Server): void {
+  const keys = [serverKey(server.id)];
+  const isSilent = ({ id }: Server): boolean => noServiceAnswers(snapshotOf(runtime, id).services);
+  if (projectsBeside(runtime, server).every(isSilent)) keys.push(installationKey(server));
+  for (const key of keys) {
+    void runtime.queryClient.cancelQueries({
+      queryKey: key,
+      predicate: ({ meta, queryKey }) => meta === BACKGROUND_CHECK && queryKey.at(-1) !== ROUND,
+    });
+  }
 }
 
 /** Whether a round of health checks is under way. */

@@ -2,7 +2,7 @@ import { judgeHealth, SECOND, type Server, type Verdict } from '@midwatch/core';
 import { partialMatchKey, replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
 import { perRuntime, presenceOf, type Runtime, useRuntime } from '../runtime';
-import { serverKey } from '../servers';
+import { installationKey, serverKey } from '../servers';
 import { snapshotOf } from './snapshots';
 
 /** Time alone can change a verdict: it goes stale, and its certificate runs out. */
@@ -32,21 +32,32 @@ export function onVerdictsAgeing(runtime: Runtime, listener: () => void): () => 
   };
 }
 
+/** Calls `listener` when an answer enters the cache, with a test for the servers that it is about. */
+export function onServerNews(
+  { queryClient }: Runtime,
+  listener: (isAbout: (server: Server) => boolean) => void,
+): () => void {
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    const { queryKey } = event.query;
+    listener((server) =>
+      [serverKey(server.id), installationKey(server)].some((key) => partialMatchKey(queryKey, key)),
+    );
+  });
+}
+
 /** Observes only: it never asks the server. */
 export function useVerdict(server: Server): Verdict {
   const runtime = useRuntime();
   const subscribe = useCallback(
     (listener: () => void) => {
-      const ownKey = serverKey(server.id);
       const stops = [
         onVerdictsAgeing(runtime, listener),
-        runtime.queryClient.getQueryCache().subscribe(({ type, query }) => {
-          if (type === 'updated' && partialMatchKey(query.queryKey, ownKey)) listener();
-        }),
+        onServerNews(runtime, (isAbout) => isAbout(server) && listener()),
       ];
       return () => stops.forEach((stop) => stop());
     },
-    [runtime, server.id],
+    [runtime, server],
   );
   return useSyncExternalStore(subscribe, () => verdictOf(runtime, server));
 }

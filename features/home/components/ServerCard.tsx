@@ -1,0 +1,48 @@
+import type { Server } from '@midwatch/core';
+import { useMayOpenServer } from '@midwatch/state';
+import { Cell, Group, Icon, Text, Touchable, View } from '@midwatch/ui';
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import { memo, type ReactNode } from 'react';
+import { routes } from '../../common';
+import { CheckedLine, EditServerRow, ServerStatusBadge, VerdictLines } from '../../health';
+import { FailedRunsLink } from '../../runs';
+import { t } from '../strings';
+
+/** Each of its parts follows this server alone, so another's answer redraws nothing here. */
+export const ServerCard = memo(function ServerCard({ server }: { server: Server }): ReactNode {
+  const mayOpen = useMayOpenServer(server.id);
+  return (
+    <Group testID="server-card">
+      <Touchable
+        feedback="highlight"
+        onPress={() =>
+          router.navigate(mayOpen ? routes.health(server.id) : routes.upgrade('lapsed'))
+        }
+      >
+        <Cell gap="xs">
+          <View>
+            <View flexDirection="row" alignItems="flex-start" gap="sm">
+              <Text variant="headline" flex={1} numberOfLines={2}>
+                {server.name}
+              </Text>
+              <ServerStatusBadge server={server} testID="server-status" />
+            </View>
+            <CheckedLine server={server} lead={t(server.kind)} />
+          </View>
+          <VerdictLines server={server} />
+          {!mayOpen && (
+            <View flexDirection="row" alignItems="center" gap={6}>
+              <Icon glyph={Lock} color="accent" size={14} />
+              <Text variant="label" color="accent">
+                {t('needsPro')}
+              </Text>
+            </View>
+          )}
+        </Cell>
+      </Touchable>
+      <EditServerRow server={server} />
+      <FailedRunsLink server={server} />
+    </Group>
+  );
+});
