@@ -95,6 +95,17 @@ function overdueTest(c: AppContext, fn: FunctionRecord): (run: RunRecord) => boo
     (status === 'waiting' || status === 'processing') && createdAt <= dueBy;
 }
 
+/** Only the reply changes: other filters still see the stored status. */
+function reportingOverdue(isOverdue: (run: RunRecord) => boolean): Resource<RunRecord> {
+  return {
+    ...executions,
+    toWire: (run, c) => ({
+      ...executions.toWire(run, c),
+      ...(isOverdue(run) && { status: 'failed' }),
+    }),
+  };
+}
+
 const isStatusFilter = ({ method, attribute }: Query): boolean =>
   method === 'equal' && attribute === 'status';
 
@@ -109,18 +120,18 @@ function listExecutions(c: AppContext): Response {
     (asked.includes('failed') && isOverdue(run));
   // A caller who also names another status is told the stored one.
   const relabel = asked.every((status) => status === 'failed');
-  const runs = fn.runs
-    .filter(isAsked)
-    .map((run): RunRecord => (relabel && isOverdue(run) ? { ...run, status: 'failed' } : run));
-  const otherQueries = queries.filter((query) => !isStatusFilter(query));
-  return listReply(c, executions, runs, otherQueries);
+  return listReply(
+    c,
+    relabel ? reportingOverdue(isOverdue) : executions,
+    fn.runs.filter(isAsked),
+    queries.filter((query) => !isStatusFilter(query)),
+  );
 }
 
 function getExecution(c: AppContext): Response {
   const fn = routeFunction(c);
   const run = findById(fn.runs, c.req.param('executionId'), 'Execution');
-  const status = overdueTest(c, fn)(run) ? 'failed' : run.status;
-  return reply(c, { ...executions.toWire(run, c), status });
+  return reply(c, reportingOverdue(overdueTest(c, fn)).toWire(run, c));
 }
 
 const mayReadRuns: MiddlewareHandler<AppEnv> = (c, next) =>

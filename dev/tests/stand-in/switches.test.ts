@@ -108,6 +108,8 @@ test.each([
     (await client.listExecutions({ functionId: 'f', statuses })).items.map((run) => run.status);
   expect(await listed('failed')).toEqual(asFailed);
   expect(await listed('failed', 'waiting')).toEqual(['waiting']);
+  const trulyFailed = { functionId: 'f', statuses: ['failed'], except: ['waiting'] };
+  expect(await client.countExecutions(trulyFailed)).toBe(0);
 });
 
 test('a bad deploy has 5,000 failures of 2 MB each', async () => {
