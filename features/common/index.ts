@@ -1,5 +1,6 @@
 export { DiscardGuard } from './components/DiscardGuard';
 export { FailureNotice, FailureState } from './components/FailureViews';
+export { ListTitle } from './components/ListTitle';
 export { QueryPlaceholder, StaleNotice } from './components/QueryStates';
 export { ServerList } from './components/ServerList';
 export { describeFailure, isMendedByEditing } from './describeFailure';

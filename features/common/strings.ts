@@ -1,6 +1,7 @@
 import { defineStrings } from '@midwatch/ui';
 
 export const t = defineStrings('common', {
+  refresh: 'Refresh',
   tryAgain: 'Try again',
   editServer: 'Edit server',
   offline: 'This phone is offline',

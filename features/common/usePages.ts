@@ -26,8 +26,18 @@ export interface Pages<Item> {
 
 type ReadPage<Item> = (client: ServerReader, options: PageOptions) => Promise<Page<Item>>;
 
+/** A row that moves while the list is paged can come twice. */
+function distinctItems<Item extends { id: string }>(pages: Page<Item>[]): Item[] {
+  const byId = new Map<string, Item>();
+  for (const page of pages) for (const item of page.items) byId.set(item.id, item);
+  return [...byId.values()];
+}
+
 /** Pages through a list on the route's server. `queryKey` starts with that server's `serverKey`. */
-export function usePages<Item>(queryKey: QueryKey, readPage: ReadPage<Item>): Pages<Item> {
+export function usePages<Item extends { id: string }>(
+  queryKey: QueryKey,
+  readPage: ReadPage<Item>,
+): Pages<Item> {
   const runtime = useRuntime();
   const server = useRouteServer();
   const query = useInfiniteQuery({
@@ -42,10 +52,7 @@ export function usePages<Item>(queryKey: QueryKey, readPage: ReadPage<Item>): Pa
     structuralSharing: false,
   });
   const pages = query.data?.pages;
-  const items = useMemo(
-    () => pages && ([] as Item[]).concat(...pages.map((page) => page.items)),
-    [pages],
-  );
+  const items = useMemo(() => pages && distinctItems(pages), [pages]);
 
   return {
     items,

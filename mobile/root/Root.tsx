@@ -1,9 +1,8 @@
 import type { Runtime } from '@midwatch/state';
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
+import { routeFiles } from './routeFiles';
 import { Surroundings } from './Surroundings';
-
-const routes = require.context('../app');
 
 interface RootProps {
   runtime: Runtime;
@@ -14,7 +13,7 @@ interface RootProps {
 export function Root({ runtime, children }: RootProps): ReactNode {
   return (
     <Surroundings runtime={runtime}>
-      <ExpoRoot context={routes} />
+      <ExpoRoot context={routeFiles} />
       {children}
     </Surroundings>
   );

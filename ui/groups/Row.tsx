@@ -15,6 +15,7 @@ interface RowContentProps {
   titleVariant?: 'mono' | 'value';
   subtitle?: string;
   subtitleColor?: ColorName;
+  subtitleVariant?: 'mono';
   /** Cuts the title and the subtitle after this many lines each. */
   lines?: number;
   icon?: Glyph;
@@ -41,7 +42,11 @@ function RowContent(props: RowContentProps): ReactNode {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color={subtitleColor} numberOfLines={lines}>
+          <Text
+            variant={props.subtitleVariant ?? 'caption'}
+            color={subtitleColor}
+            numberOfLines={lines}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { routes } from '../../common';
+import { ServerStatusBadge } from '../../health';
 import { t } from '../strings';
 import type { TabName } from '../tabs';
 
@@ -67,6 +68,8 @@ function ServerChoice({ server, chosen, onChoose }: ServerChoiceProps): ReactNod
       subtitle={mayOpen ? undefined : t('needsPro')}
       chosen={chosen}
       onPress={() => onChoose(server, mayOpen)}
-    />
+    >
+      <ServerStatusBadge server={server} />
+    </ChoiceRow>
   );
 }

@@ -1,0 +1,1 @@
+export const routeFiles = require.context('../app');
