@@ -1,3 +1,4 @@
+import { withoutColour } from './colour';
 import { findNamedValues } from './namedValues';
 import { findPrivateKeys } from './privateKeys';
 import { findSavedKeys } from './savedKeys';
@@ -14,13 +15,9 @@ export interface Masked {
   count: number;
 }
 
-// Terminal sequences, and colour codes that a logger has spelled out inside a string.
-const COLOUR_CODE =
-  /\x1b(?:\[[0-?]{0,64}[@-~]|\][^\x07\x1b\n]{0,2048}(?:\x07|\x1b\\)|\(B)?|\\{1,8}(?:u001[bB]|x1[bB]|033|e)\[[\d;]{0,64}m/g;
-
 /** For display and copying: secrets are replaced and colour codes are removed. */
 export function maskText(text: string, savedKeys: readonly string[]): Masked {
-  const plain = text.replace(COLOUR_CODE, '');
+  const plain = withoutColour(text);
   const secrets = joinOverlaps([
     ...findSavedKeys(plain, savedKeys),
     ...findNamedValues(plain),

@@ -1,0 +1,78 @@
+import { type Line, type LineRole, readLines } from './lines';
+
+/** What an error output says went wrong. */
+export interface Fault {
+  headline: string;
+  /** Every line that helps to tell this fault from another. */
+  messages: string[];
+  /** The innermost frame of the function's own code, if the output names one. */
+  frame: string;
+}
+
+const TROUBLE =
+  /error|fail|fatal|exception|panic|invalid|cannot|could not|unable|denied|refused|rejected|exceeded|missing|not found|timed? ?out/i;
+const MOST_DETAILS = 4;
+
+/** Null when there is no output. */
+export function readFault(errors: string): Fault | null {
+  const lines = readLines(errors);
+  if (lines.length === 0) return null;
+  return fromTraceback(lines) ?? fromStack(lines) ?? fromLog(lines);
+}
+
+/** Python prints the frames first, innermost last, and chained exceptions before the final one. */
+function fromTraceback(lines: Line[]): Fault | null {
+  const raised: string[] = [];
+  let frame = '';
+  let inTraceback = false;
+  lines.forEach((line, index) => {
+    if (line.text.startsWith('Traceback (')) inTraceback = true;
+    else if (inTraceback && line.role === 'frame') frame = line.text || frame;
+    else if (inTraceback && !line.indented) {
+      raised.push([line.text, ...continuation(lines, index)].join(' '));
+      inTraceback = false;
+    }
+  });
+  const headline = raised.at(-1);
+  return headline ? { headline, messages: [...raised.slice(0, 1), headline], frame } : null;
+}
+
+/** Other runtimes print the message first. The last error with a stack is what ended the run. */
+function fromStack(lines: Line[]): Fault | null {
+  const roles = lines.map((line) => line.role);
+  const lastFrame = roles.lastIndexOf('frame');
+  const typed = roles.lastIndexOf('error', lastFrame);
+  const untyped = lastFrame < 0 ? -1 : roles.lastIndexOf('text', roles.indexOf('frame'));
+  // Frames before the only error are a traceback that has lost its first line.
+  const index = [typed, roles.lastIndexOf('error'), untyped].find((found) => found >= 0) ?? -1;
+  const error = lines[index];
+  if (!error) return null;
+
+  const after = lines.slice(index + 1);
+  const message = [error.text, ...continuation(lines, index)].join(' ');
+  const rootCause = textsOf(after, 'cause').slice(-1);
+  return {
+    headline: rootCause[0] ?? message,
+    messages: [message, ...rootCause, ...textsOf(after, 'detail').slice(0, MOST_DETAILS)],
+    frame: textsOf(after, 'frame').find(Boolean) ?? '',
+  };
+}
+
+/** Plain log lines: the first that reports trouble, and the last word on it. */
+function fromLog(lines: Line[]): Fault {
+  const spoken = lines.filter((line) => line.role !== 'noise' && line.role !== 'frame');
+  const texts = (spoken.length > 0 ? spoken : lines).map((line) => line.text);
+  const headline = texts.find((text) => TROUBLE.test(text)) ?? texts.find(Boolean) ?? '';
+  const details = textsOf(lines, 'detail').slice(0, MOST_DETAILS);
+  return { headline, messages: [headline, ...details, ...texts.slice(-1)], frame: '' };
+}
+
+/** A message that ends in a colon goes on below. */
+function continuation(lines: Line[], index: number): string[] {
+  const next = lines[index + 1];
+  return lines[index]?.text.endsWith(':') && next?.role === 'text' ? [next.text] : [];
+}
+
+function textsOf(lines: Line[], role: LineRole): string[] {
+  return lines.filter((line) => line.role === role).map((line) => line.text);
+}

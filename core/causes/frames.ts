@@ -1,0 +1,32 @@
+/** A line of a stack trace. The groups name its function and file, never its line number. */
+const FRAME_PATTERNS = {
+  python: /^\s*(?:\| +)?File "([^"]*)", line \d+(?:, in (.*))?/,
+  php: /^#\d+ (?:(\S+)\(\d+\): ([^(]*)|\{main\}|\[internal function\])/,
+  dart: /^#\d+ +([^(]*)\((\S*?)(?::\d+){0,2}\)/,
+  ruby: /^\s*(?:from )?(\S+):\d+:in [`']([^']*)'$/,
+  go: /^(?:created by \S+|((?:[\w/-]+\.)+(?:\(\*?\w+\)\.)?[\w.[\]]+|panic)\((?:[{\d.][^()]*)?\)$)/,
+  // JavaScript, the JVM and .NET
+  others: /^\s+at (?:async |new )?(.*)/,
+};
+
+/** Frames of the runtime and of packages, which many unrelated faults pass through. */
+const LIBRARY =
+  /node_modules|node:|(?:site|dist)-packages|\/lib\/python|<frozen|\/vendor\/|\/gems\/|\/lib\/ruby\/|<internal:|dart:|package:|ext:|deno\.land|\((?:<anonymous>|native|index )|\/server\/src\/server\.|^(?:javax?|jdk|sun|kotlinx?|okhttp3|io\.appwrite|com\.(?:google|fasterxml)|System|Microsoft|runtime|net\/http)\.|^panic$/;
+
+/** The function and file that a stack frame names: empty for a library's, null for another line. */
+export function frameOf(line: string): string | null {
+  for (const framePattern of Object.values(FRAME_PATTERNS)) {
+    const frame = framePattern.exec(line)?.slice(1).join(' ').trim();
+    if (frame !== undefined) return LIBRARY.test(frame) ? '' : withoutPosition(frame);
+  }
+  return null;
+}
+
+/** Folders, line numbers and generated names all change from one deployment to the next. */
+function withoutPosition(frame: string): string {
+  return frame
+    .split(/[\s(){]+/)
+    .map((part) => part.slice(part.lastIndexOf('/') + 1).replace(/\?.*|[:$]\d+|^\d+$/g, ''))
+    .filter(Boolean)
+    .join(' ');
+}

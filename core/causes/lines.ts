@@ -1,0 +1,61 @@
+import { withoutColour } from '../masking/colour';
+import { frameOf } from './frames';
+
+/** Runtimes put the cause at the start or at the end, so the middle of a long output is skipped. */
+const READ_AT_EACH_END = 24_000;
+const LONGEST_LINE = 500;
+
+export type LineRole = 'frame' | 'noise' | 'cause' | 'detail' | 'error' | 'text';
+
+export interface Line {
+  role: LineRole;
+  /** For a frame, what `frameOf` gives. */
+  text: string;
+  indented?: boolean;
+}
+
+const LOG_PREFIX =
+  /^(?:\[?\d{4}[-/]\d\d[-/]\d\d[T ][\d:.,]+(?:Z|[+-][\d:]+| UTC)?\]?:? *(?:- )?)?(?:Exception in thread "[^"]*" |Unhandled exception\. |error: (?=Uncaught)|PHP (?=\w+ error))?/;
+const CAUSE_PREFIX = /^(?:Caused by:?|\[?cause\]?:|--->) +/;
+/** Ruby puts the top frame, the message and the class on one line. */
+const RUBY_ERROR = /^(\S+:\d+:in [`'][^']*'): (.*?)(?: \(([A-Z][\w:]*)\))?$/;
+
+/** The first row that matches a trimmed line gives its role. */
+const ROLES: [RegExp, LineRole][] = [
+  [
+    /^(?:[\s^~{}()[\],|+-]*$|Traceback \(|During handling of|The above exception|Stack trace:|Unhandled exception:$|goroutine \d|\S+\.go:\d+|\[signal |exit status \d+$|\.\.\. \d+ |Node\.js v|Bun v|\d+ \||<asynchronous|thrown in |\(node:\d+\)|\(Use `node|\[WARNING\] \w+ truncated)/,
+    'noise',
+  ],
+  [CAUSE_PREFIX, 'cause'],
+  [/^"?(?:code|type|status|statusCode|reason|message|Error Code)"?: /, 'detail'],
+  [
+    /^(?:Uncaught |panic: |(?:[Ff]atal |Parse )?error: |[\w.$\\:]*(?:Error|Exception)(?: ?\[\w+\]| \(\w+\))?(?::|$))/,
+    'error',
+  ],
+];
+
+export function readLines(errors: string): Line[] {
+  return withoutColour(bothEnds(errors.trim()))
+    .split(/\r?\n/)
+    .flatMap((line) => readLine(line.slice(0, LONGEST_LINE).trimEnd()));
+}
+
+function bothEnds(text: string): string {
+  if (text.length <= 2 * READ_AT_EACH_END) return text;
+  const head = text.slice(0, READ_AT_EACH_END);
+  const tail = text.slice(-READ_AT_EACH_END);
+  // Half a line would read as another message.
+  const headEnd = Math.max(head.lastIndexOf('\n'), READ_AT_EACH_END - LONGEST_LINE);
+  return head.slice(0, headEnd) + (tail.includes('\n') ? tail.slice(tail.indexOf('\n')) : '');
+}
+
+function readLine(line: string): Line[] {
+  if (line === '') return [];
+  const [, rubyFrame, message, type = 'Error'] = RUBY_ERROR.exec(line) ?? [];
+  if (rubyFrame) return [{ role: 'error', text: `${type}: ${message}` }, ...readLine(rubyFrame)];
+  const frame = frameOf(line);
+  if (frame !== null) return [{ role: 'frame', text: frame }];
+  const text = line.trim().replace(LOG_PREFIX, '') || line.trim();
+  const role = ROLES.find(([test]) => test.test(text))?.[1] ?? 'text';
+  return [{ role, text: text.replace(CAUSE_PREFIX, ''), indented: /^\s/.test(line) }];
+}

@@ -1,0 +1,17 @@
+/** Repeated on one line, each of these makes a careless pattern read the text again and again. */
+export const AWKWARD_UNITS = {
+  'one long word': 'a',
+  'names with no value': 'token ',
+  'nothing but secrets': 'token=abc&',
+  'unclosed quotes': 'password="a ',
+  'unclosed brackets': 'secret:[{',
+  'unclosed tags': '<token> ',
+  backslashes: `token:"${'\\'.repeat(500)}`,
+  'addresses with no host': 'a://b:',
+  'starts of tokens': 'eyJ-',
+};
+
+/** Decoded from bytes, as a reply is, so that the engine holds it as one flat string. */
+export function repeatTo(unit: string, length: number): string {
+  return Buffer.from(''.padEnd(length, unit)).toString();
+}
