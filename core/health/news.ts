@@ -1,6 +1,13 @@
-import { type Failure, HOUR, MINUTE, type ServerKind, type ServiceName } from '../model';
+import {
+  type Failure,
+  HOUR,
+  MINUTE,
+  type ServerKind,
+  SERVICE_NAMES,
+  type ServiceName,
+} from '../model';
 import { BACKLOG_LIMIT, type QueueDepth } from '../queues/catalog';
-import { findingOf, noServiceAnswers } from './services';
+import { findingOf, isNoReply, isShutOut, noServiceAnswers } from './services';
 import type { ServiceCheck, Snapshot } from './snapshot';
 
 // How answers change a snapshot. Bad news enters as it arrives, good news with a complete round.
@@ -46,17 +53,23 @@ export type Round = Pick<Snapshot, 'services' | 'api'> &
   Partial<Pick<Snapshot, 'queues' | 'queuesReadAt' | 'behindPhoneSec'>>;
 
 export function withRound(snapshot: Snapshot, round: Round, now: number): Snapshot {
-  const { services, api } = round;
+  const { api } = round;
+  // Where the key's proof was the only check sent, its silence is that of the whole server.
+  const services =
+    api?.state === 'error' && isNoReply(api.failure)
+      ? Object.fromEntries(SERVICE_NAMES.map((name) => [name, api]))
+      : round.services;
   const { certificate } = snapshot;
   // The phone has just accepted this host's certificate, so an expired one has been replaced.
   const replaced =
     certificate !== null &&
     certificate.expiresAt < now &&
     !isReportedExpired(snapshot) &&
-    [...Object.values(services), api].some((check) => check && check.state !== 'error');
+    !isShutOut(round);
   return {
     ...snapshot,
     ...round,
+    services,
     checkedAt: now,
     lastAnswered: noServiceAnswers(services) ? snapshot.lastAnswered : { at: now, services },
     certificate: replaced ? null : certificate,

@@ -1,4 +1,4 @@
-import type { CallOptions, QueueOptions } from '@midwatch/client';
+import type { CallOptions, QueueOptions, ServerReader } from '@midwatch/client';
 import {
   isBadDepth,
   isYoungerThan,
@@ -11,7 +11,7 @@ import { skipToken } from '@tanstack/react-query';
 import { recordQueueDepths } from '../queues/history';
 import type { Runtime } from '../runtime';
 import { clientFor, findServer, installationKey } from '../servers';
-import { isChecking, outcomeOf, shareCheck } from './background';
+import { isChecking, shareCheck } from './background';
 import { isPaused, pauseChecks, projectsBeside, updateSnapshot } from './snapshots';
 
 /** An installation's latest depths, which each of its projects takes at the end of a round. */
@@ -46,6 +46,32 @@ function idleProjects(runtime: Runtime, server: Server): Server[] {
   return projectsBeside(runtime, server).filter((project) => !isChecking(runtime, project));
 }
 
+/** The queues share one Redis, so after one timeout the rest would each only hold a worker too. */
+async function askUntilOneHangs(
+  client: ServerReader,
+  { signal, onDepth, ...options }: QueueOptions,
+): Promise<QueueDepth[]> {
+  const remaining = new AbortController();
+  const stop = (): void => remaining.abort();
+  if (signal?.aborted) stop();
+  signal?.addEventListener('abort', stop);
+  const blameTimeout = (depth: QueueDepth): QueueDepth =>
+    depth.state === 'failed' && depth.failure.kind === 'cancelled'
+      ? { ...depth, failure: { kind: 'timeout' } }
+      : depth;
+
+  const depths = await client.queues({
+    ...options,
+    signal: remaining.signal,
+    onDepth: (depth) => {
+      if (depth.state === 'failed' && depth.failure.kind === 'timeout') stop();
+      onDepth?.(blameTimeout(depth));
+    },
+  });
+  signal?.removeEventListener('abort', stop);
+  return depths.map(blameTimeout);
+}
+
 /** Shows bad news as it arrives. Null if the read was cut short, which says nothing of the queues. */
 async function readDepths(
   runtime: Runtime,
@@ -66,10 +92,10 @@ async function readDepths(
     }
   };
 
-  const { value } = await outcomeOf(clientFor(runtime, server).queues({ ...options, onDepth }));
-  if (!value || rateLimited || !isWanted()) return null;
-  recordQueueDepths(runtime, server, value);
-  return value;
+  const depths = await askUntilOneHangs(clientFor(runtime, server), { ...options, onDepth });
+  if (rateLimited || !isWanted()) return null;
+  recordQueueDepths(runtime, server, depths);
+  return depths;
 }
 
 /** Reads every queue, unless a project beside this one has within `maxAgeMs`. False if cut short. */

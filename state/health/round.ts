@@ -16,6 +16,7 @@ import {
 import type { Runtime } from '../runtime';
 import { clientFor } from '../servers';
 import { dropWaitingChecks, outcomeOf } from './background';
+import { noteIfHidden, unlessHidden } from './hiddenOnCloud';
 import { checkQueues, readingOf } from './queueChecks';
 import { runSlowChecks } from './slowChecks';
 import { updateSnapshot } from './snapshots';
@@ -58,7 +59,9 @@ export async function checkServer(
   }
 
   const services = SERVICE_NAMES.map(async (name) => {
-    const check = await checkOf(client.health(name, options));
+    const check = await checkOf(
+      unlessHidden(runtime, server, name, () => client.health(name, options)),
+    );
     round.services[name] = check;
     if (isBadCheck(check, server.kind)) {
       update((known, now) => withServiceCheck(known, name, check, now));
@@ -79,12 +82,15 @@ export async function checkServer(
   if (needsKeyProof(round.services, server.kind)) {
     round.api = await checkOf(client.proveKey(options));
   }
+  const passed = [...Object.values(round.services), round.api].some((one) => one?.state === 'pass');
+  for (const [name, check] of Object.entries(round.services)) {
+    if (passed && check.state === 'error') noteIfHidden(runtime, server, name, check.failure);
+  }
 
   void pinged.then(async ({ value, failure }) => {
     const version = value?.version ?? null;
     const reachable = !failure || !isNoReply(failure);
     update((known) => ({ ...known, reachable, version: version ?? known.version }));
-    const passed = [...Object.values(round.services), round.api].some((c) => c?.state === 'pass');
     if (passed && !signal.aborted) await runSlowChecks(runtime, server, { requested, version });
   });
 

@@ -7,8 +7,9 @@ import {
   type Snapshot,
 } from '@midwatch/core';
 import type { Runtime } from '../runtime';
-import { clientFor } from '../servers';
+import { clientFor, findServer } from '../servers';
 import { outcomeOf, shareCheck } from './background';
+import { noteIfHidden, unlessHidden } from './hiddenOnCloud';
 import { isPaused, pauseChecks, projectsBeside, snapshotOf, updateSnapshot } from './snapshots';
 
 // For these two the server calls out to another host, which can hold one of its workers for long.
@@ -27,8 +28,11 @@ function runSlowCheck<Value>(
 ): Promise<boolean> {
   return shareCheck(runtime, server, name, async (signal) => {
     if (isPaused(runtime, server)) return false;
-    const { value, failure } = await outcomeOf(ask({ lane, signal }));
-    if (signal.aborted) return false;
+    const { value, failure } = await outcomeOf(
+      unlessHidden(runtime, server, name, () => ask({ lane, signal })),
+    );
+    if (signal.aborted || !findServer(runtime, server.id)) return false;
+    if (failure) noteIfHidden(runtime, server, name, failure);
     if (failure?.kind === 'rateLimited') {
       pauseChecks(runtime, server, failure);
       return false;
