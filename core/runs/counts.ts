@@ -126,8 +126,12 @@ const COUNT_INTERVAL = 5 * MINUTE;
 /** Cloud allows some projects 500 requests an hour, and health checks need half of them. */
 const CLOUD_REQUESTS_AN_HOUR = 180;
 
+/** A server that recovers from one of these should not read as uncounted for long. */
+const PASSING: readonly FailureKind[] = ['timeout', 'unreachable', 'serverError'];
+
 /** How long a count stands before the next is due. */
 export function countLifetime(counts: RunCounts, kind: ServerKind): number {
+  if (counts.failure && PASSING.includes(counts.failure.kind)) return MINUTE;
   const ration = kind === 'cloud' ? (counts.requests / CLOUD_REQUESTS_AN_HOUR) * HOUR : 0;
   return Math.max(COUNT_INTERVAL, ration);
 }

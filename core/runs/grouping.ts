@@ -47,21 +47,26 @@ export function groupByCause(list: RunList, window: RunWindow, now: number): Cau
     if (runs) runs.push(run);
     else byCause.set(run.cause, [run]);
   }
+  const older = new Set(
+    list.runs.filter((run) => run.createdAt < now - HOUR).map((run) => run.cause),
+  );
+  const isNew = ({ cause }: Run): boolean => coversWindow(list, 'day', now) && !older.has(cause);
   return [...byCause.values()].map((runs) => ({
     fn: list.fn,
     latest: runs[0],
     count: runs.length,
     typicalDurationSec: typicalDuration(runs),
-    history: coversWindow(list, window, now) ? historyOf(runs, list, window, now) : null,
+    history: coversWindow(list, window, now)
+      ? { ...spreadOf(runs, window, now), isNew: isNew(runs[0]) }
+      : null,
   }));
 }
 
-function historyOf(
+function spreadOf(
   runs: readonly Run[],
-  list: RunList,
   window: RunWindow,
   now: number,
-): CauseHistory {
+): Omit<CauseHistory, 'isNew'> {
   const firstAt = runs.reduce((first, run) => Math.min(first, run.createdAt), Infinity);
   const barSpan = RUN_WINDOWS[window] / HISTOGRAM_BARS;
   const histogram = new Array<number>(HISTOGRAM_BARS).fill(0);
@@ -73,7 +78,7 @@ function historyOf(
     );
     histogram[bar] = (histogram[bar] ?? 0) + 1;
   }
-  return { firstAt, histogram, isNew: coversWindow(list, 'day', now) && firstAt >= now - HOUR };
+  return { firstAt, histogram };
 }
 
 function typicalDuration(runs: readonly Run[]): number | null {

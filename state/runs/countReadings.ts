@@ -22,19 +22,25 @@ type Reading<Figures> =
 type Counted = Reading<{ counts: RunCounts; silence: Failure | null }>;
 export type CountReading = Counted & { server: Server };
 
-/** Why the server is being spared, if it is. */
-function silenceOf(runtime: Runtime, server: Server): Failure | null {
-  const { pause, services } = snapshotOf(runtime, server.id);
+/** Why the server is being spared, if its checks found a reason after `since`. */
+function silenceSince(runtime: Runtime, server: Server, since: number): Failure | null {
+  const { pause, services, checkedAt } = snapshotOf(runtime, server.id);
+  if ((pause?.at ?? checkedAt ?? 0) < since) return null;
   if (pause) return { kind: 'rateLimited' };
   return noServiceAnswers(services) && services.db?.state === 'error' ? services.db.failure : null;
 }
 
 function takeReading(runtime: Runtime, server: Server): Counted {
   const counts = cachedCounts(runtime, server);
-  const silence = silenceOf(runtime, server);
+  const silence = silenceSince(runtime, server, counts?.takenAt ?? 0);
   if (!counts) return silence ? { state: 'unread', failure: silence } : { state: 'counting' };
   const failure = whyNothingCounted(counts);
   return failure ? { state: 'unread', failure } : { state: 'read', counts, silence };
+}
+
+export function whyNotCurrent(reading: CountReading): Failure | null {
+  if (reading.state === 'counting') return null;
+  return reading.state === 'unread' ? reading.failure : reading.silence;
 }
 
 const readingsOf = perRuntime(() => new WeakMap<Server, CountReading>());

@@ -10,6 +10,7 @@ import {
   type Server,
 } from '@midwatch/core';
 import type { UseQueryOptions } from '@tanstack/react-query';
+import { BACKGROUND_CHECK } from '../health/background';
 import { pauseChecks } from '../health/snapshots';
 import { mayAsk, presenceOf, type Runtime } from '../runtime';
 import { countsKey, functionsKey, listsKey, runsKey } from './keys';
@@ -35,6 +36,7 @@ export function countsQuery(
     },
     staleTime: ({ state }) => (state.data ? countLifetime(state.data, server.kind) : 0),
     gcTime: Infinity,
+    meta: BACKGROUND_CHECK,
   };
 }
 

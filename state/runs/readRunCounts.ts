@@ -3,6 +3,7 @@ import {
   concernsOneFunction,
   DAY,
   dueAt,
+  type Execution,
   FAILED_OR_UNFINISHED,
   type Failure,
   failureOf,
@@ -15,6 +16,7 @@ import {
   type Server,
   type ServerFunction,
   stuckBefore,
+  TOTAL_CAP,
   UNFINISHED,
 } from '@midwatch/core';
 import type { Runtime } from '../runtime';
@@ -100,34 +102,47 @@ async function countEach(
   return functions.map((fn) => counts.get(fn) ?? { fn, failure: stoppedBy });
 }
 
+type Count = (filter: Omit<ExecutionFilter, 'functionId'>) => Promise<number>;
+
 /** A quiet function costs one request. Each further one is sent only if it can tell something. */
 async function tallyOf(ask: Ask, fn: ServerFunction, now: number): Promise<RunTally> {
   const lastDay = { functionId: fn.id, createdAfter: now - DAY };
-  const count = (filter: Omit<ExecutionFilter, 'functionId'>): Promise<number> =>
+  const count: Count = (filter) =>
     ask((client, options) => client.countExecutions({ ...lastDay, ...filter }, options));
 
-  if ((await count({ statuses: FAILED_OR_UNFINISHED })) === 0) return QUIET;
+  const troubled = await count({ statuses: FAILED_OR_UNFINISHED });
+  if (troubled === 0) return QUIET;
 
-  const page = await ask((client, options) =>
+  const oldest = await ask((client, options) =>
     client.listExecutions(
       { ...lastDay, statuses: UNFINISHED },
       { ...options, oldestFirst: true, limit: UNFINISHED_SAMPLE },
     ),
   );
-  const oldest = page.items;
-  const createdBefore = stuckBefore(fn, now);
-  const allAreOld = page.next !== null && oldest.every((run) => run.createdAt < createdBefore);
-  const oldUnseen = allAreOld
-    ? (await count({ statuses: UNFINISHED, createdBefore })) - oldest.length
-    : 0;
+  const stuck = await countStuck(count, oldest, fn, now);
 
-  const failedOnly = { statuses: ['failed'], except: page.total > 0 ? UNFINISHED : [] } as const;
-  const failed = await count(failedOnly);
+  const failedOnly = { statuses: ['failed'], except: oldest.total > 0 ? UNFINISHED : [] } as const;
+  const countFailed = async (createdAfter: number, most: number): Promise<number> =>
+    most > 0 ? Math.min(await count({ ...failedOnly, createdAfter }), most) : 0;
+  const failed = await countFailed(now - DAY, troubled < TOTAL_CAP ? troubled - stuck : TOTAL_CAP);
   return {
     failed,
-    failedLastHour: failed > 0 ? await count({ ...failedOnly, createdAfter: now - HOUR }) : 0,
-    unfinished: page.total,
-    stuck: oldest.filter((run) => isStuck(run, fn, now)).length + Math.max(oldUnseen, 0),
-    oldestUnfinishedAt: oldest.length > 0 ? Math.min(...oldest.map(dueAt)) : null,
+    failedLastHour: await countFailed(now - HOUR, failed),
+    unfinished: oldest.total,
+    stuck,
+    oldestUnfinishedAt: oldest.items.length > 0 ? Math.min(...oldest.items.map(dueAt)) : null,
   };
+}
+
+/** The server cannot filter on when a delayed run was due, so the runs at hand are judged here. */
+async function countStuck(
+  count: Count,
+  { items, total }: Page<Execution>,
+  fn: ServerFunction,
+  now: number,
+): Promise<number> {
+  const seen = items.filter((run) => isStuck(run, fn, now)).length;
+  if (seen === 0 || total <= items.length) return seen;
+  const old = await count({ statuses: UNFINISHED, createdBefore: stuckBefore(fn, now) });
+  return seen + Math.max(old - items.length, 0);
 }

@@ -8,6 +8,7 @@ import {
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useRuntime } from '../runtime';
+import { useCountReading, whyNotCurrent } from './countReadings';
 import { countsQuery, refreshRuns } from './counts';
 import { functionsKey } from './keys';
 
@@ -36,9 +37,10 @@ export function useFunctions(server: Server): Functions {
         : listed?.map((fn) => ({ fn, failure: counts?.failure ?? undefined })),
     [counts, listed],
   );
+  const failure = whyNotCurrent(useCountReading(server));
   return {
     items,
-    error: counts?.failure ? new ServerError(counts.failure) : null,
+    error: failure && new ServerError(failure),
     isFetching,
     refetch: () => refreshRuns(runtime, server),
   };

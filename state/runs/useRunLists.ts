@@ -10,7 +10,12 @@ import {
 } from '@midwatch/core';
 import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime';
-import { type CountReading, useCountReading, useCountReadings } from './countReadings';
+import {
+  type CountReading,
+  useCountReading,
+  useCountReadings,
+  whyNotCurrent,
+} from './countReadings';
 import { listsQuery, type RunScope } from './lists';
 
 export interface ServerRunList {
@@ -94,10 +99,8 @@ function loadMore(query: UseQueryResult<LoadedRuns>): void {
 }
 
 function unanswered(reading: CountReading): RunGap[] {
-  const { server } = reading;
-  if (reading.state === 'counting') return [{ server, reason: 'counting' }];
-  const reason = reading.state === 'unread' ? reading.failure : reading.silence;
-  return reason ? [{ server, reason }] : [];
+  const reason = reading.state === 'counting' ? 'counting' : whyNotCurrent(reading);
+  return reason ? [{ server: reading.server, reason }] : [];
 }
 
 function uncounted(reading: CountReading): RunGap[] {

@@ -1,5 +1,5 @@
 import { mayOpenServer, SECOND, type Server } from '@midwatch/core';
-import { BACKGROUND_CHECK, isChecking } from '../health/background';
+import { isChecking } from '../health/background';
 import { isAnswering } from '../health/verdicts';
 import { mayAsk, perRuntime, presenceOf, type Runtime } from '../runtime';
 import { serversOf } from '../servers';
@@ -48,7 +48,7 @@ export function watchRunCounts(runtime: Runtime): () => void {
       counting.add(server.id);
       const leave = (): void => void counting.delete(server.id);
       queryClient
-        .query({ ...countsQuery(runtime, server, 'rest'), staleTime: 0, meta: BACKGROUND_CHECK })
+        .query({ ...countsQuery(runtime, server, 'rest'), staleTime: 0 })
         .then(leave, leave);
     }
   }

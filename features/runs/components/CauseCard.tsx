@@ -13,14 +13,19 @@ import {
 } from '../words';
 import { Histogram } from './Histogram';
 
-function describeRuns({ latest, count, typicalDurationSec }: CauseGroup): string {
+/** From here on, a duration hints at a timeout. */
+const TELLING_DURATION_SEC = 5;
+
+/** The less that the error says, the more of the runs' other facts are given. */
+function describeRuns({ latest, count, typicalDurationSec: seconds }: CauseGroup): string {
   if (isUnfinished(latest)) return t('mayHaveRun');
-  if (count === 1) return describeOutcome(latest);
+  const silent = latest.headline === '';
+  if (count === 1 || (silent && seconds === null)) return describeOutcome(latest);
+  const telling = seconds !== null && (silent || seconds >= TELLING_DURATION_SEC);
   return dotted(
     describeResponse(latest),
-    latest.headline === '' && latest.trigger,
-    typicalDurationSec !== null &&
-      t('about', { duration: formatRunDuration(typicalDurationSec, 'long') }),
+    silent && latest.trigger,
+    telling && t('about', { duration: formatRunDuration(seconds, 'long') }),
   );
 }
 
@@ -50,8 +55,8 @@ export function CauseCard({ group, serverName, now, onPress }: CauseCardProps): 
           </Text>
           <Text variant="caption">
             {dotted(
-              describeRuns(group),
               history && count > 1 && t('first', { ago: formatAgo(history.firstAt, now) }),
+              describeRuns(group),
             )}
           </Text>
           <View flexDirection="row" alignItems="center" gap="sm">

@@ -96,7 +96,7 @@ export function FailedRunsView({
       <>
         {item.first && <SectionTitle title={t('eachRun')} />}
         <GroupSlice first={item.first} last={item.last}>
-          <RunRow run={run} title={headlineOf(run)} now={now} onPress={open} />
+          <RunRow run={run} title={headlineOf(run)} titleVariant="mono" now={now} onPress={open} />
         </GroupSlice>
       </>
     );

@@ -1,28 +1,35 @@
-import { IconButton, SearchField, Text } from '@midwatch/ui';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { Cell, SearchField, Text, TOUCH_TARGET } from '@midwatch/ui';
 import type { ReactNode } from 'react';
 import type { LogSearch } from '../hooks/useLogSearch';
 import { t } from '../strings';
 import { formatAmount } from '../words';
+import { Steps } from './Steps';
+
+/** It becomes a regular expression, whose size engines limit. */
+const LONGEST_SEARCH = 500;
 
 export function FindField({ search }: { search: LogSearch }): ReactNode {
   const { typed, type, found, place, step } = search;
   return (
-    <SearchField label={t('find')} value={typed} onChangeText={type} maxLength={200}>
+    <>
+      <SearchField label={t('find')} value={typed} onChangeText={type} maxLength={LONGEST_SEARCH} />
       {found && (
-        <Text variant="caption" aria-live="polite">
-          {found.count > 0
-            ? t('position', { place: place + 1, amount: formatAmount(found) })
-            : t('noMatches')}
-        </Text>
+        <Cell
+          flexDirection="row"
+          alignItems="center"
+          minHeight={TOUCH_TARGET + 1}
+          paddingVertical={0}
+        >
+          <Text variant="caption" aria-live="polite" flex={1}>
+            {found.count > 0
+              ? t('match', { place: place + 1, amount: formatAmount(found) })
+              : t('noMatches')}
+          </Text>
+          {found.count > 1 && (
+            <Steps through="Match" onPrevious={() => step(-1)} onNext={() => step(1)} />
+          )}
+        </Cell>
       )}
-      {found && found.count > 1 && (
-        <>
-          <IconButton label={t('previousMatch')} icon={ChevronUp} onPress={() => step(-1)} />
-          <IconButton label={t('nextMatch')} icon={ChevronDown} onPress={() => step(1)} />
-        </>
-      )}
-    </SearchField>
+    </>
   );
 }

@@ -9,6 +9,12 @@ function nameOf({ server, fn }: RunGap, inFleet?: boolean): string {
   return inFleet ? t('onServer', { name: fn.name, server: server.name }) : fn.name;
 }
 
+function reasonOf({ reason }: RunGap): string {
+  if (typeof reason === 'string') return t(`gap_${reason}`);
+  const { title, detail } = describeFailure(reason);
+  return `${title}. ${detail}`;
+}
+
 /** Names all that a view leaves out, with a line for each reason. */
 export function GapNotes({
   gaps,
@@ -19,8 +25,7 @@ export function GapNotes({
 }): ReactNode {
   const namesByReason = new Map<string, string[]>();
   for (const gap of gaps) {
-    const reason =
-      typeof gap.reason === 'string' ? t(`gap_${gap.reason}`) : describeFailure(gap.reason).title;
+    const reason = reasonOf(gap);
     const names = namesByReason.get(reason) ?? [];
     names.push(nameOf(gap, inFleet));
     namesByReason.set(reason, names);

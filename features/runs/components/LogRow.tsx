@@ -30,7 +30,7 @@ export function LogRow({ text, row, stressed, matches, currentMatch }: LogRowPro
       ),
     );
   return (
-    <Text variant="mono" userSelect="text">
+    <Text variant="mono" userSelect="text" testID="log-row">
       {splitAtMatches(row, stressed ? [stressed] : []).map((piece, at) => (
         <Text key={at} variant="mono" color={piece.match ? 'down' : 'text'}>
           {withMatches(piece)}

@@ -36,10 +36,14 @@ export function OutputView({ run, output, header }: OutputViewProps): ReactNode 
   const [unfolded, setUnfolded] = useState(false);
   const search = useLogSearch(output);
   const { matches, current, currentPart } = search;
-  const { items, pinsFind } = useOutputItems(output, unfolded || matches.errors.length > 0);
   const causeLine = useMemo(
     () => lineHolding(output.errors, run.headline),
     [output.errors, run.headline],
+  );
+  const { items, pinsFind } = useOutputItems(
+    output,
+    causeLine?.start ?? 0,
+    unfolded || matches.errors.length > 0,
   );
 
   useEffect(() => {

@@ -6,6 +6,7 @@ import { describeOutcome, dotted } from '../words';
 interface RunRowProps {
   run: Run;
   title: string;
+  titleVariant?: 'mono';
   now: number;
   onPress: () => void;
   children?: ReactNode;
@@ -16,7 +17,6 @@ export function RunRow({ run, now, ...row }: RunRowProps): ReactNode {
     <Row
       {...row}
       testID="run-row"
-      titleVariant="mono"
       lines={2}
       subtitle={dotted(formatAgo(run.createdAt, now), describeOutcome(run))}
     />

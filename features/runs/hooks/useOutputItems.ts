@@ -6,9 +6,8 @@ export type OutputItem =
   | { kind: 'text'; part: keyof RunOutput; row: TextSpan; first: boolean; last: boolean }
   | { kind: 'unfold' | 'find' | 'noLogs' };
 
-/** Longer errors are folded, or nobody would reach the logs under them. */
-const FOLDED_ROWS = 1;
-const FOLD_FROM_ROWS = 5;
+/** Longer errors are folded to the row that names the cause, or nobody would reach the logs under them. */
+const FOLD_FROM_ROWS = 8;
 /** With more rows than this, stepping through matches would scroll the find field away. */
 const ROWS_ON_ONE_SCREEN = 2;
 
@@ -25,6 +24,7 @@ function textItems(part: keyof RunOutput, rows: readonly TextSpan[]): OutputItem
 /** Lays a run's errors and logs out as the items of one list. With `pinsFind`, the find field is not among them. */
 export function useOutputItems(
   { errors, logs }: RunOutput,
+  causeAt: number,
   unfolded: boolean,
 ): { items: OutputItem[]; pinsFind: boolean } {
   return useMemo(() => {
@@ -34,7 +34,10 @@ export function useOutputItems(
     const folded = !unfolded && errorRows.length >= FOLD_FROM_ROWS;
     const items: (OutputItem | false)[] = [
       errorRows.length > 0 && { kind: 'title', part: 'errors' },
-      ...textItems('errors', folded ? errorRows.slice(0, FOLDED_ROWS) : errorRows),
+      ...textItems(
+        'errors',
+        folded ? errorRows.filter(({ end }) => end > causeAt).slice(0, 1) : errorRows,
+      ),
       folded && { kind: 'unfold' },
       { kind: 'title', part: 'logs' },
       !pinsFind && rowCount > 0 && { kind: 'find' },
@@ -42,5 +45,5 @@ export function useOutputItems(
       logRows.length === 0 && { kind: 'noLogs' },
     ];
     return { items: items.filter((item) => item !== false), pinsFind };
-  }, [errors, logs, unfolded]);
+  }, [errors, logs, causeAt, unfolded]);
 }

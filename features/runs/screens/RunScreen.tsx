@@ -1,22 +1,12 @@
-import {
-  BackButton,
-  Button,
-  copyText,
-  IconButton,
-  NavBar,
-  NavBarIcons,
-  Screen,
-  ScreenFooter,
-} from '@midwatch/ui';
+import { BackButton, Button, copyText, NavBar, Screen, ScreenFooter } from '@midwatch/ui';
 import { Stack } from 'expo-router';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Copy from 'lucide-react-native/icons/copy';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { goBack, QueryPlaceholder, useRouteServer } from '../../common';
 import { OutputView } from '../components/OutputView';
 import { RunFacts } from '../components/RunFacts';
-import { type RunPlace, useSteppedRun } from '../hooks/useSteppedRun';
+import { Steps } from '../components/Steps';
+import { useSteppedRun } from '../hooks/useSteppedRun';
 import { reportOf } from '../reportOf';
 import { useRunLink } from '../runLink';
 import { t } from '../strings';
@@ -26,8 +16,7 @@ import { dotted, formatAmount } from '../words';
 export function RunScreen(): ReactNode {
   const server = useRouteServer();
   const link = useRunLink();
-  const [runId, setRunId] = useState(link.runId);
-  const { fn, steps, query } = useSteppedRun({ ...link, runId });
+  const { fn, position, steps, query } = useSteppedRun(link);
   const run = query.data;
   const output = run?.output;
   const origin = dotted(server.name, fn?.name ?? link.functionId);
@@ -41,8 +30,10 @@ export function RunScreen(): ReactNode {
             onPress={goBack}
           />
         }
-        title={steps && t('position', { place: steps.place, amount: formatAmount(steps.among) })}
-        trailing={steps && <Steps {...steps} onStep={setRunId} />}
+        title={
+          position && t('position', { place: position.place, amount: formatAmount(position.among) })
+        }
+        trailing={position && <Steps through="Run" {...steps} />}
       />
       {run && output ? (
         <>
@@ -64,28 +55,5 @@ export function RunScreen(): ReactNode {
         <QueryPlaceholder query={query} />
       )}
     </Screen>
-  );
-}
-
-function Steps({
-  newer,
-  older,
-  onStep,
-}: RunPlace & { onStep: (runId: string) => void }): ReactNode {
-  return (
-    <NavBarIcons>
-      <IconButton
-        label={t('newerRun')}
-        icon={ChevronUp}
-        disabled={!newer}
-        onPress={() => newer && onStep(newer.id)}
-      />
-      <IconButton
-        label={t('olderRun')}
-        icon={ChevronDown}
-        disabled={!older}
-        onPress={() => older && onStep(older.id)}
-      />
-    </NavBarIcons>
   );
 }
