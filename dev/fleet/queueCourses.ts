@@ -10,11 +10,16 @@ interface Waves {
   fallMinutes: number;
 }
 
+/** Real traffic comes in swells, so time here runs by turns a little fast and a little slow. */
+function uneven(minutes: number): number {
+  return minutes + 1 - Math.cos(minutes * 0.41);
+}
+
 /** A backlog that builds and clears again and again, so that it is believable at any hour. */
 export function waves({ since, peak, riseMinutes, fallMinutes }: Waves): Gauge {
   const period = riseMinutes + fallMinutes;
   return (now) => {
-    const minutes = (Math.max(0, now - since) / MINUTE) % period;
+    const minutes = uneven(Math.max(0, now - since) / MINUTE) % period;
     return peak * Math.min(minutes / riseMinutes, (period - minutes) / fallMinutes);
   };
 }

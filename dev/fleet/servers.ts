@@ -25,7 +25,6 @@ const FEATURED: DemoServer[] = [
     version: '1.8.1',
     switches: (start) => ({
       certificate: { daysLeft: 10 },
-      driftSec: 1,
       queues: {
         mails: waves({
           since: start - 46.26 * MINUTE,

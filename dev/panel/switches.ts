@@ -68,12 +68,12 @@ const failingServices = SERVICE_NAMES.map((name): Switch => ({
   },
 }));
 
-function key(label: string, record: KeyRecord): Switch {
+function key(label: string, record?: KeyRecord): Switch {
   return {
     label,
     isOn: ({ project }) => same(project.keys[DEMO_KEY], record),
     press: ({ project }) => {
-      project.keys[DEMO_KEY] = record;
+      project.keys = record ? { [DEMO_KEY]: record } : {};
     },
   };
 }
@@ -116,6 +116,7 @@ export const SWITCHES: Record<string, Switch[]> = {
     key('Read scopes', { scopes: scopesWithout('documents.write', 'rows.write') }),
     key('No scopes', { scopes: [] }),
     key('Expired key', { scopes: ALL_SCOPES, expired: true }),
+    key('Revoked key'),
     flag('Omit the health scope', 'healthScope', false),
     flag('Wrong region', 'wrongRegion'),
   ],
