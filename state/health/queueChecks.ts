@@ -1,4 +1,4 @@
-import type { CallOptions, QueueOptions, ServerReader } from '@midwatch/client';
+import type { CallOptions, ServerReader } from '@midwatch/client';
 import {
   isBadDepth,
   isYoungerThan,
@@ -13,6 +13,8 @@ import type { Runtime } from '../runtime';
 import { clientFor, findServer, installationKey } from '../servers';
 import { isChecking, shareCheck } from './background';
 import { isPaused, pauseChecks, projectsBeside, updateSnapshot } from './snapshots';
+
+type DepthOptions = NonNullable<Parameters<ServerReader['queues']>[0]>;
 
 /** An installation's latest depths, which each of its projects takes at the end of a round. */
 interface Reading {
@@ -49,7 +51,7 @@ function idleProjects(runtime: Runtime, server: Server): Server[] {
 /** The queues share one Redis, so after one timeout the rest would each only hold a worker too. */
 async function askUntilOneHangs(
   client: ServerReader,
-  { signal, onDepth, ...options }: QueueOptions,
+  { signal, onDepth, ...options }: DepthOptions,
 ): Promise<QueueDepth[]> {
   const remaining = new AbortController();
   const stop = (): void => remaining.abort();
@@ -76,7 +78,7 @@ async function askUntilOneHangs(
 async function readDepths(
   runtime: Runtime,
   server: Server,
-  options: QueueOptions,
+  options: DepthOptions,
 ): Promise<QueueDepth[] | null> {
   const isWanted = (): boolean =>
     !options.signal?.aborted && findServer(runtime, server.id) !== undefined;
