@@ -47,6 +47,8 @@ export interface PageOptions extends CallOptions {
 export interface QueueOptions extends CallOptions {
   /** The default is every queue that this server's version may have. */
   only?: readonly QueueName[];
+  /** Given each entry as it arrives. */
+  onDepth?: (depth: QueueDepth) => void;
 }
 
 export interface Timing {
@@ -105,10 +107,10 @@ export interface ServerReader {
     service: ServiceName,
     options?: CallOptions,
   ): Promise<Timing & { status: 'pass' | 'fail' }>;
-  /** One entry a queue, each also handed to `onDepth` as it arrives. */
-  queues(options?: QueueOptions & { onDepth?: (depth: QueueDepth) => void }): Promise<QueueDepth[]>;
+  /** One entry a queue. A failure is such an entry, so this never rejects. */
+  queues(options?: QueueOptions): Promise<QueueDepth[]>;
   /** Holds only the counts that could be read. */
-  failedJobs(options?: QueueOptions): Promise<Partial<Record<QueueName, number>>>;
+  failedJobs(options?: Omit<QueueOptions, 'onDepth'>): Promise<Partial<Record<QueueName, number>>>;
   certificate(options?: CallOptions): Promise<Certificate>;
   /** Seconds that the server is behind NTP. Before 1.9 this call can block a server worker. */
   timeDrift(options?: CallOptions): Promise<number>;

@@ -10,13 +10,29 @@ export interface Slots {
   release(): void;
 }
 
+interface Waiter {
+  signal?: AbortSignal;
+  admit: () => void;
+  refuse: (error: ServerError) => void;
+}
+
 export function createSlots(): Slots {
-  const waiting: Record<Lane, Set<() => void>> = {
+  const lanes: Record<Lane, Set<Waiter>> = {
     services: new Set(),
     queues: new Set(),
     rest: new Set(),
   };
   let free = SLOTS;
+
+  function dropAborted(): void {
+    for (const lane of Object.values(lanes)) {
+      for (const waiter of lane) {
+        if (!waiter.signal?.aborted) continue;
+        lane.delete(waiter);
+        waiter.refuse(new ServerError({ kind: 'cancelled' }));
+      }
+    }
+  }
 
   return {
     take(lane, signal) {
@@ -24,25 +40,17 @@ export function createSlots(): Slots {
         free -= 1;
         return Promise.resolve();
       }
-      return new Promise((resolve, reject) => {
-        const admit = (): void => {
-          waiting[lane].delete(admit);
-          signal?.removeEventListener('abort', drop);
-          resolve();
-        };
-        const drop = (): void => {
-          waiting[lane].delete(admit);
-          reject(new ServerError({ kind: 'cancelled' }));
-        };
-        waiting[lane].add(admit);
-        signal?.addEventListener('abort', drop);
-      });
+      signal?.addEventListener('abort', dropAborted);
+      return new Promise((admit, refuse) => lanes[lane].add({ signal, admit, refuse }));
     },
 
     release() {
-      const [admitNext] = Object.values(waiting).find((lane) => lane.size > 0) ?? [];
-      if (admitNext) admitNext();
-      else free += 1;
+      const lane = Object.values(lanes).find((waiters) => waiters.size > 0) ?? new Set<Waiter>();
+      const [next] = lane;
+      if (next) {
+        lane.delete(next);
+        next.admit();
+      } else free += 1;
     },
   };
 }
