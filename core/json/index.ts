@@ -1,2 +1,3 @@
+export * from './outline';
 export * from './parseJson';
 export * from './stringifyJson';

@@ -44,6 +44,11 @@ export interface Collection {
   fields: Field[];
 }
 
+/** The relations that a read of one of its documents can ask for. */
+export function relationKeys({ fields }: Collection): string[] {
+  return fields.filter((field) => field.relation && field.available).map((field) => field.key);
+}
+
 export interface CollectionPath {
   databaseId: string;
   collectionId: string;

@@ -1,10 +1,11 @@
-import type {
-  Collection,
-  CollectionPath,
-  Database,
-  DocumentPath,
-  Server,
-  StoredDocument,
+import {
+  type Collection,
+  type CollectionPath,
+  type Database,
+  type DocumentPath,
+  relationKeys,
+  type Server,
+  type StoredDocument,
 } from '@midwatch/core';
 import type { QueryKey } from '@tanstack/react-query';
 import type { Runtime } from '../runtime';
@@ -53,13 +54,20 @@ export function documentQuery(
   return {
     queryKey: documentsKey(server.id, path.databaseId, path.collectionId, 'one', path.documentId),
     async queryFn({ signal }) {
-      const { fields } = await runtime.queryClient.fetchQuery(
-        collectionQuery(runtime, server, path),
-      );
-      const relations = fields
-        .filter((field) => field.relation && field.available)
-        .map((field) => field.key);
+      const schema = collectionQuery(runtime, server, path);
+      const relations = relationKeys(await runtime.queryClient.fetchQuery(schema));
       return clientFor(runtime, server).getDocument(path, { relations, signal });
     },
   };
+}
+
+/** Hands a tapped row to the screen that it opens, which then need not ask for it again. */
+export function seedFromList<Data>(
+  { queryClient }: Runtime,
+  { queryKey }: BrowseQuery<Data>,
+  item: Data,
+  listKey: QueryKey,
+): void {
+  const updatedAt = queryClient.getQueryState(listKey)?.dataUpdatedAt;
+  queryClient.setQueryData(queryKey, item, { updatedAt });
 }
