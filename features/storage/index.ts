@@ -1,0 +1,2 @@
+export { BucketsScreen } from './screens/BucketsScreen';
+export { FilesScreen } from './screens/FilesScreen';

@@ -1,0 +1,2 @@
+export { DocumentsScreen as default } from '@midwatch/features/documents';
+export { CrashedScreen as ErrorBoundary } from '@midwatch/features/dead-ends';
