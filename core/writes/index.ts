@@ -1,1 +1,7 @@
-export {};
+export { claimedLinks, type FieldEdit, reviewEdit } from './cautions';
+export * from './change';
+export * from './draft';
+export * from './ledger';
+export * from './losses';
+export * from './session';
+export { fieldsToSend, hasChanged } from './values';

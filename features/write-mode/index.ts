@@ -1,4 +1,5 @@
-import type { Server } from '@midwatch/core';
-
-export const WriteModeControls = (_props: { server: Server }): null => null;
-export const WriteBanner = (_props: { server: Server }): null => null;
+export { DocumentActions } from './components/DocumentActions';
+export { WriteBanner } from './components/WriteBanner';
+export { WriteModeControls } from './components/WriteModeControls';
+export { ChangesScreen } from './screens/ChangesScreen';
+export { EditDocumentScreen } from './screens/EditDocumentScreen';

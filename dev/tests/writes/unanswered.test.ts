@@ -1,0 +1,109 @@
+import { settleChanges } from '@midwatch/state';
+import { createOperator, isWrite } from './operator';
+
+const SHOP = { items: [{ $id: 'i1', title: 'Pie', qty: 5 }] };
+
+const WRITES = {
+  edit: (operator) => operator.edit('items/i1', { qty: 6 }),
+  delete: (operator) => operator.remove('items/i1'),
+};
+
+/** The next write meets `fault`, and every request after it meets `afterwards`. */
+function failNextWrite({ standIn: { state } }, fault, afterwards = null) {
+  state.fault = (request) => {
+    if (!isWrite(request)) return null;
+    state.fault = afterwards;
+    return fault;
+  };
+}
+
+describe.each(Object.entries(WRITES))('%s', (_name, write) => {
+  let operator;
+  const statuses = () => operator.changes().map(({ status }) => status);
+  beforeEach(async () => {
+    operator = await createOperator(SHOP);
+  });
+
+  test('with its reply lost is confirmed by a read, and so is its undo', async () => {
+    failNextWrite(operator, 'lostReply');
+    expect((await write(operator)).kind).toBe('done');
+    failNextWrite(operator, 'lostReply');
+    expect((await operator.undo()).kind).toBe('done');
+
+    expect(statuses()).toEqual(['undone']);
+    expect(operator.writes()).toHaveLength(2);
+    expect((await operator.read('items/i1')).data.qty).toBe(5);
+  });
+
+  test.each([
+    ['lostReply', 'applied'],
+    ['reset', 'notApplied'],
+    [{ status: 504, body: '' }, 'notApplied'],
+  ])('stays unconfirmed after %j until a read shows it %s', async (fault, status) => {
+    failNextWrite(operator, fault, 'reset');
+    expect((await write(operator)).kind).toBe('unconfirmed');
+    expect(statuses()).toEqual(['unconfirmed']);
+
+    operator.standIn.state.fault = null;
+    await settleChanges(operator.runtime, operator.server);
+    expect(statuses()).toEqual([status]);
+    expect(operator.writes()).toHaveLength(1);
+  });
+
+  test('that a slow server carries out late can still be undone', async () => {
+    failNextWrite(operator, 'reset');
+    expect((await write(operator)).kind).toBe('notApplied');
+    const [request] = operator.writes();
+    await operator.standIn.fetch(request.url, request);
+
+    await settleChanges(operator.runtime, operator.server);
+    await operator.undo();
+    expect(statuses()).toEqual(['undone']);
+    expect((await operator.read('items/i1')).data.qty).toBe(5);
+  });
+
+  test('that the network delivers twice is kept, though the second copy is refused', async () => {
+    const { state, fetch } = operator.standIn;
+    state.fault = (request) => {
+      if (!isWrite(request)) return null;
+      state.fault = null;
+      void fetch(request.url, request);
+      return null;
+    };
+    expect((await write(operator)).kind).toBe('done');
+    expect(statuses()).toEqual(['applied']);
+  });
+
+  test('tried again after it was lost is listed once', async () => {
+    failNextWrite(operator, 'reset');
+    await write(operator);
+    await write(operator);
+    expect(statuses()).toEqual(['applied']);
+  });
+
+  test('tapped twice is sent once, and so is its undo', async () => {
+    await Promise.all([write(operator), write(operator)]);
+    await Promise.all([operator.undo(), operator.undo()]);
+    await operator.undo();
+    expect(operator.writes()).toHaveLength(2);
+  });
+});
+
+test("a stranger's edit is not taken for a lost one of ours", async () => {
+  const operator = await createOperator(SHOP);
+  failNextWrite(operator, 'reset');
+  await operator.edit('items/i1', { qty: 6 });
+  await operator.editElsewhere('items/i1', { qty: 60 });
+  await settleChanges(operator.runtime, operator.server);
+  expect(operator.changes()[0].status).toBe('notApplied');
+});
+
+test('an unanswered undo is not taken for an earlier lost edit with the same result', async () => {
+  const operator = await createOperator(SHOP);
+  const { change } = await operator.edit('items/i1', { qty: 6 });
+  failNextWrite(operator, 'reset');
+  await operator.edit('items/i1', { qty: 5 });
+  failNextWrite(operator, 'lostReply');
+  await operator.undo(change);
+  expect(operator.changes()).toMatchObject([{ id: change.id, status: 'undone' }]);
+});

@@ -1,0 +1,57 @@
+import { type Change, replacedData, storedEdits, stringifyJson } from '@midwatch/core';
+import { Badge, Cell, copyText, formatClockSeconds, Group, Row, Text } from '@midwatch/ui';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { statusWords, t } from '../strings';
+import { FieldEditRows } from './FieldEditRows';
+import { FieldPreview } from './FieldPreview';
+
+interface ChangeCardProps {
+  change: Change;
+  undoFailed: boolean;
+  /** The Undo button. */
+  children: ReactNode;
+}
+
+export function ChangeCard({ change, undoFailed, children }: ChangeCardProps): ReactNode {
+  const { target, status, edited, before, unrestored } = change;
+  return (
+    <Group>
+      <Row
+        title={t(edited ? 'editedTitle' : 'deletedTitle', { id: target.path.documentId })}
+        titleVariant="value"
+        subtitle={t('changePlace', {
+          database: target.path.databaseId,
+          collection: target.collection.name,
+          time: formatClockSeconds(change.at),
+        })}
+      >
+        {children}
+        {status !== 'applied' && !children && (
+          <Badge
+            label={statusWords(status)}
+            tone={status === 'undone' ? 'healthy' : 'degraded'}
+            icon={status === 'undone' ? CircleCheck : TriangleAlert}
+          />
+        )}
+      </Row>
+      {edited ? <FieldEditRows edits={storedEdits(change)} /> : <FieldPreview data={before.data} />}
+      {unrestored.length > 0 && (
+        <Cell>
+          <Text variant="label" color="degraded">
+            {t('unrestored', { keys: unrestored.join(', ') })}
+          </Text>
+        </Cell>
+      )}
+      {(undoFailed || unrestored.length > 0) && (
+        <Row
+          title={t('copyOld')}
+          titleColor="accent"
+          chevron={false}
+          onPress={() => copyText(stringifyJson(replacedData(change), 2))}
+        />
+      )}
+    </Group>
+  );
+}

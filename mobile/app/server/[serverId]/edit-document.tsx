@@ -1,0 +1,2 @@
+export { EditDocumentScreen as default } from '@midwatch/features/write-mode';
+export { CrashedScreen as ErrorBoundary } from '@midwatch/features/dead-ends';

@@ -1,0 +1,110 @@
+import type { ServerReader } from '@midwatch/client';
+import {
+  claimedLinks,
+  failureOf,
+  isUnsettled,
+  type JsonObject,
+  type Server,
+  settleWrites,
+  type StoredDocument,
+  targetName,
+  type WriteTarget,
+} from '@midwatch/core';
+import { documentsKey } from '../browse';
+import { perRuntime, type Runtime } from '../runtime';
+import { clientFor } from '../servers';
+import { changesOf, updateChanges } from './changes';
+
+const busyTargetsOf = perRuntime(() => new Set<string>());
+
+/** Runs `work` unless other work on the same document is under way. */
+export async function exclusively<Result>(
+  runtime: Runtime,
+  target: WriteTarget,
+  work: () => Promise<Result>,
+): Promise<Result | undefined> {
+  const busy = busyTargetsOf(runtime);
+  const name = targetName(target);
+  if (busy.has(name)) return undefined;
+  busy.add(name);
+  try {
+    return await work();
+  } finally {
+    busy.delete(name);
+  }
+}
+
+/** The document with all its links, never from a cache. */
+export function readTarget(
+  runtime: Runtime,
+  server: Server,
+  { path, collection }: WriteTarget,
+): Promise<StoredDocument> {
+  const relations = collection.fields.flatMap(({ key, relation, available }) =>
+    relation && available ? key : [],
+  );
+  return clientFor(runtime, server).getDocument(path, { relations });
+}
+
+function nullIfGone(error: unknown): null {
+  if (failureOf(error).kind === 'notFound') return null;
+  throw error;
+}
+
+export interface OwnedLink {
+  id: string;
+  ownerId: string;
+  /** The related document's field that names its owner. */
+  ownerKey: string;
+}
+
+/** The first document that an edit would link and that belongs to another. */
+export async function findOwnedLink(
+  client: ServerReader,
+  { path, collection }: WriteTarget,
+  current: StoredDocument,
+  fields: JsonObject,
+): Promise<OwnedLink | null> {
+  for (const { id, relation } of claimedLinks(collection, current.data, fields)) {
+    const relatedPath = { ...path, collectionId: relation.collectionId, documentId: id };
+    const related = await client.getDocument(relatedPath).catch(nullIfGone);
+    const ownerId = related?.data[relation.twoWayKey];
+    if (typeof ownerId === 'string' && ownerId !== current.id) {
+      return { id, ownerId, ownerKey: relation.twoWayKey };
+    }
+  }
+  return null;
+}
+
+export function renewBrowsed(runtime: Runtime, server: Server): void {
+  void runtime.queryClient.invalidateQueries({ queryKey: documentsKey(server.id) });
+}
+
+function unsettledTargets(runtime: Runtime, server: Server): Map<string, WriteTarget> {
+  const changes = changesOf(runtime).getState().filter(isUnsettled);
+  const targets = changes
+    .map(({ target }) => target)
+    .filter(({ serverId }) => serverId === server.id);
+  return new Map(targets.map((target) => [targetName(target), target]));
+}
+
+/** Reads the document, null if it is gone, and settles the unanswered writes to it. */
+export async function readAndSettle(
+  runtime: Runtime,
+  server: Server,
+  target: WriteTarget,
+): Promise<StoredDocument | null> {
+  const current = await readTarget(runtime, server, target).catch(nullIfGone);
+  if (unsettledTargets(runtime, server).has(targetName(target))) {
+    updateChanges(runtime, (changes) => settleWrites(changes, target, current));
+    renewBrowsed(runtime, server);
+  }
+  return current;
+}
+
+/** Finds out what came of a server's unanswered writes. It only reads, so it needs no write mode. */
+export async function settleChanges(runtime: Runtime, server: Server): Promise<void> {
+  for (const target of unsettledTargets(runtime, server).values()) {
+    await exclusively(runtime, target, () => readAndSettle(runtime, server, target));
+  }
+}
