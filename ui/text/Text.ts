@@ -6,8 +6,9 @@ export const Text = styled(BaseText, {
   fontFamily: 'regular',
   fontSize: 15,
   lineHeight: 1.35,
-  // A browser would centre it inside a button.
+  // As on a phone. A browser would centre it inside a button, and squeeze it in a row.
   textAlign: 'left',
+  flexShrink: 0,
   variants: {
     variant: {
       largeTitle: { fontFamily: 'bold', fontSize: 32, lineHeight: 1.2, letterSpacing: -0.6 },
