@@ -1,4 +1,4 @@
-import { DAY, HOUR, type ServerFunction } from '../model';
+import { DAY, HOUR } from '../model';
 import { isStuck, type Run } from './run';
 import { hasMoreRuns, type RunList } from './runList';
 
@@ -15,7 +15,8 @@ export interface CauseHistory {
 }
 
 export interface CauseGroup {
-  fn: ServerFunction;
+  /** The runs among which it was found. */
+  list: RunList;
   latest: Run;
   count: number;
   /** Null where the runs' durations are not alike. */
@@ -52,7 +53,7 @@ export function groupByCause(list: RunList, window: RunWindow, now: number): Cau
   );
   const isNew = ({ cause }: Run): boolean => coversWindow(list, 'day', now) && !older.has(cause);
   return [...byCause.values()].map((runs) => ({
-    fn: list.fn,
+    list,
     latest: runs[0],
     count: runs.length,
     typicalDurationSec: typicalDuration(runs),

@@ -2,6 +2,7 @@ import { type CauseGroup, isUnfinished } from '@midwatch/core';
 import { Badge, Cell, formatAgo, Group, Icon, Text, Touchable, View } from '@midwatch/ui';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { formatTotal } from '../../common';
 import { t } from '../strings';
 import {
   amountValues,
@@ -29,6 +30,12 @@ function describeRuns({ latest, count, typicalDurationSec: seconds }: CauseGroup
   );
 }
 
+function describeReach({ list, count, history }: CauseGroup, now: number): string | false {
+  if (!history)
+    return t('onlyNewest', { count: list.runs.length, total: formatTotal(list.total ?? 0) });
+  return count > 1 && t('first', { ago: formatAgo(history.firstAt, now) });
+}
+
 interface CauseCardProps {
   group: CauseGroup;
   /** Given where causes of several servers are mixed. */
@@ -38,7 +45,7 @@ interface CauseCardProps {
 }
 
 export function CauseCard({ group, serverName, now, onPress }: CauseCardProps): ReactNode {
-  const { fn, latest, count, history } = group;
+  const { list, latest, count, history } = group;
   const latestAgo = formatAgo(latest.createdAt, now);
   return (
     <Group>
@@ -46,19 +53,14 @@ export function CauseCard({ group, serverName, now, onPress }: CauseCardProps): 
         <Cell gap={6}>
           <View flexDirection="row" alignItems="center" gap="sm">
             <Text variant="caption" flex={1} numberOfLines={2}>
-              {dotted(serverName, fn.name)}
+              {dotted(serverName, list.fn.name)}
             </Text>
             {history?.isNew && <Badge label={t('new')} tone="down" />}
           </View>
           <Text variant="mono" fontSize={14} numberOfLines={3}>
             {headlineOf(latest)}
           </Text>
-          <Text variant="caption">
-            {dotted(
-              history && count > 1 && t('first', { ago: formatAgo(history.firstAt, now) }),
-              describeRuns(group),
-            )}
-          </Text>
+          <Text variant="caption">{dotted(describeReach(group, now), describeRuns(group))}</Text>
           <View flexDirection="row" alignItems="center" gap="sm">
             <View flex={1} flexDirection="row" flexWrap="wrap" alignItems="baseline" columnGap="sm">
               <Text variant="value">{t('runs', amountValues({ count, atLeast: !history }))}</Text>

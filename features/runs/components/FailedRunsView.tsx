@@ -107,7 +107,8 @@ export function FailedRunsView({
       {...usePullToRefresh(runs.refetch)}
       tabIndex={0}
       data={items}
-      keyExtractor={({ kind, server, run }) => [kind, server.id, run.id].join()}
+      // Keyed by place, so that causes which arrive out of order are still read aloud in order.
+      keyExtractor={(_, index) => String(index)}
       getItemType={({ kind }) => kind}
       renderItem={renderItem}
       ListHeaderComponent={

@@ -62,7 +62,7 @@ function Progress({ runs, window, empty }: RunListsEndProps): ReactNode {
 }
 
 function describeCoverage(lists: readonly ServerRunList[]): string {
-  return t('onlyNewest', {
+  return t('loaded', {
     count: lists.reduce((sum, { list }) => sum + list.runs.length, 0),
     total: formatAmount(sumTotals(lists.map(({ list }) => list.total))),
   });

@@ -13,6 +13,8 @@ export function FunctionsScreen(): ReactNode {
   return (
     <Screen>
       <PagedList
+        // A new worst function starts the list again, at its top and in reading order.
+        key={items?.find(({ tally }) => tally)?.fn.id}
         items={items ?? []}
         keyOf={({ fn }) => fn.id}
         renderRow={(listed) => <FunctionRow {...listed} />}
