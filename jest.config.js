@@ -10,6 +10,8 @@ const phone = (platform, testMatch) => ({
   transform: { '\\.mjs$': 'babel-jest' },
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['<rootDir>/dev/tests/support/nativeModules.ts'],
+  // Expo's streams keep the first queueMicrotask that they meet, and a fake one dies with its test.
+  fakeTimers: { doNotFake: ['queueMicrotask'] },
 });
 
 module.exports = {
@@ -23,5 +25,6 @@ module.exports = {
       transformIgnorePatterns,
     },
     phone('ios', ['**/*.test.tsx']),
+    phone('android', ['**/dev/tests/native/*.test.tsx']),
   ],
 };
