@@ -2,7 +2,7 @@ import type { Field } from './field';
 import { kindOfName } from './names';
 import { readElement, readIndented } from './nested';
 import { QUOTE } from './quoted';
-import { matchFrom, pattern, type Span } from './scan';
+import { lookBack, matchFrom, pattern, type Span } from './scan';
 import { content, isSentence, readValue } from './values';
 import { looksRandom, startsWithCommonWord } from './words';
 
@@ -49,6 +49,16 @@ const readFolded: Reader = (text, index, field) => {
   return value && { ...(readIndented(text, value.end, field.lead.length) ?? value), start: index };
 };
 
+const VALUE_BEFORE_NAME =
+  /(?<=value["']?: ?(["'][^\n]{1,1024}?["'],\s{0,80}["']?(?:name|key)["']?: ?["'][\w.-]{1,80}["']))/y;
+
+const readBackwards: Reader = (text, index, field) => {
+  const { length } = lookBack(VALUE_BEFORE_NAME, text, index);
+  const value = length > 0 ? readValue(text, index - length, field) : null;
+  // With a brace between them, the value is another object's.
+  return value && !text.slice(value.end, index).includes('{') ? value : null;
+};
+
 const readContent =
   (read: (text: string, index: number) => Span): Reader =>
   (text, index, { kind }) =>
@@ -64,6 +74,8 @@ export const FORMS: Form[] = [
     lead: /(?:[:=>] ?|["']|u0022)$/,
     read: readValue,
   },
+  // { value: …, name: 'token' }
+  { link: /["'](?=\s{0,80}\})/y, read: readBackwards },
   // <name>token</name><value>…</value>
   { link: /<\/[\w:]{1,40}>\s{0,80}<(?:value|string)>/iy, read: readContent(readElement) },
   // <token>…</token> and <entry key="token">…</entry>

@@ -1,9 +1,11 @@
 import { withoutColour } from './colour';
-import { findNamedValues } from './namedValues';
-import { findPrivateKeys } from './privateKeys';
+import { CREDENTIALS } from './credentials';
+import { NAMED_VALUE } from './namedValues';
+import { PRIVATE_KEY } from './privateKeys';
 import { findSavedKeys } from './savedKeys';
 import { MASK, type Span } from './scan';
-import { findKnownShapes } from './shapes';
+import { createScanner } from './scanner';
+import { findUnprefixedKeys, TOKENS } from './tokens';
 
 declare const masked: unique symbol;
 /** Text that has been through the masker. Nothing else makes one. */
@@ -15,14 +17,20 @@ export interface Masked {
   count: number;
 }
 
+const findByRules = createScanner([
+  NAMED_VALUE,
+  PRIVATE_KEY,
+  ...Object.values(TOKENS),
+  ...Object.values(CREDENTIALS),
+]);
+
 /** For display and copying: secrets are replaced and colour codes are removed. */
 export function maskText(text: string, savedKeys: readonly string[]): Masked {
   const plain = withoutColour(text);
   const secrets = joinOverlaps([
     ...findSavedKeys(plain, savedKeys),
-    ...findNamedValues(plain),
-    ...findKnownShapes(plain),
-    ...findPrivateKeys(plain),
+    ...findUnprefixedKeys(plain),
+    ...findByRules(plain),
   ]);
   const kept: string[] = [];
   let keptFrom = 0;

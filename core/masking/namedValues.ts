@@ -1,52 +1,57 @@
 import { FORMS } from './forms';
-import { kindOfName, NAME_STEM, type NameKind } from './names';
-import { matchFrom, skip, type Span } from './scan';
+import { kindOfName, NAME_STEMS, type NameKind } from './names';
+import { lookBack, skip, type Span } from './scan';
+import type { Rule } from './scanner';
+import { looksRandom } from './words';
 
 const LONGEST_NAME = 80;
-const LONGEST_LEAD = 48;
-const NAME_CHARACTER = /[\w.-]/y;
+const LEAD = /(?<=([^\r\n]{0,48}))/y;
+const START_OF_NAME = /(?<=([\w.-]{0,80}))/y;
 const REST_OF_NAME = /[\w.-]*/y;
 /** The letters of `\n` or `%3F` before a name are no part of it. */
 const ESCAPE = /\\(?:[nrt]|u00[\da-f]{2})|%[\da-f]{2}/iy;
 /** Names that are written as two words. */
-const FIRST_WORD = /\b(?:api|access|secret|private|unexpected|cache) $/i;
+const FIRST_WORD = /(?<=\b((?:api|access|secret|private|unexpected|cache) ))/iy;
 
-/** The values that stand after a name such as `password` or `x-api-key`. */
-export function findNamedValues(text: string): Span[] {
-  const spans: Span[] = [];
-  const kinds = new Map<string, NameKind | null>();
-  let from = 0;
-  for (let stem = matchFrom(NAME_STEM, text, 0); stem; stem = matchFrom(NAME_STEM, text, from)) {
-    const end = skip(REST_OF_NAME, text, stem.index);
-    const start = Math.max(nameStart(text, stem.index, from), end - LONGEST_NAME);
-    const name = text.slice(start, end);
-    let kind = kinds.get(name);
-    if (kind === undefined) kinds.set(name, (kind = kindOfName(name)));
-    const value = kind && valueAfter(text, { start, end }, kind);
-    if (value) spans.push(value);
-    from = value ? value.end : end;
-  }
-  return spans;
-}
+/** The value that stands after a name such as `password` or `x-api-key`. */
+export const NAMED_VALUE: Rule = { cues: NAME_STEMS, read: readNamedValue };
 
-function nameStart(text: string, stem: number, limit: number): number {
-  let start = stem;
-  while (start > limit && skip(NAME_CHARACTER, text, start - 1) === start) start -= 1;
-  if (start === 0) return 0;
-  if (text[start - 1] !== ' ')
-    return Math.max(start, Math.min(stem, skip(ESCAPE, text, start - 1)));
-  return start - (FIRST_WORD.exec(text.slice(Math.max(0, start - 12), start))?.[0].length ?? 0);
-}
+/** Logs repeat a few names many times. Only plain words are kept, which cannot be a secret. */
+const knownKinds = new Map<string, NameKind | null>();
+const MOST_KNOWN = 500;
 
-function valueAfter(text: string, { start, end }: Span, kind: NameKind): Span | null {
+function readNamedValue(text: string, stem: number): Span {
+  const end = skip(REST_OF_NAME, text, stem);
+  const start = Math.max(nameStart(text, stem), end - LONGEST_NAME);
   const name = text.slice(start, end);
-  const before = text.slice(Math.max(0, start - LONGEST_LEAD), start);
-  const lead = before.slice(Math.max(before.lastIndexOf('\n'), before.lastIndexOf('\r')) + 1);
+  const kind = kindOf(name);
+  return (kind && readValueAfter(text, { start, end }, name, kind)) ?? { start: end, end };
+}
+
+function kindOf(name: string): NameKind | null {
+  let kind = knownKinds.get(name);
+  if (kind !== undefined) return kind;
+  kind = kindOfName(name);
+  if (knownKinds.size >= MOST_KNOWN) knownKinds.clear();
+  // A copy, because a slice would keep the whole unmasked text alive.
+  if (!looksRandom(name)) knownKinds.set([...name].join(''), kind);
+  return kind;
+}
+
+function nameStart(text: string, stem: number): number {
+  const start = stem - lookBack(START_OF_NAME, text, stem).length;
+  if (text[start - 1] === ' ') return start - lookBack(FIRST_WORD, text, start).length;
+  return start > 0 ? Math.max(start, Math.min(stem, skip(ESCAPE, text, start - 1))) : 0;
+}
+
+function readValueAfter(text: string, at: Span, name: string, kind: NameKind): Span | null {
+  let lead: string | undefined;
   for (const form of FORMS) {
-    const index = skip(form.link, text, end);
-    if (index > end && form.lead?.test(lead) !== false && form.name?.test(name) !== false) {
-      return form.read(text, index, { name, kind, lead, link: text.slice(end, index) });
-    }
+    const index = skip(form.link, text, at.end);
+    if (index === at.end || form.name?.test(name) === false) continue;
+    lead ??= lookBack(LEAD, text, at.start);
+    if (form.lead?.test(lead) === false) continue;
+    return form.read(text, index, { name, kind, lead, link: text.slice(at.end, index) });
   }
   return null;
 }

@@ -10,8 +10,10 @@ import { anyWord, pattern } from './scan';
  */
 export type NameKind = 'secret' | 'likely' | 'holder' | 'possible' | 'generic';
 
-/** Every name of interest holds one of these, so the rest of a text is passed over quickly. */
-export const NAME_STEM = /auth|key|secret|token|pass|pwd|bearer|cookie|jwt|sess|cred|sig/gi;
+/** Every name of interest holds one of these. */
+export const NAME_STEMS = 'auth key secret token pass pwd bearer cookie jwt sess cred sig'.split(
+  ' ',
+);
 
 const SECRET_KEY = pattern()`${anyWord(`
   api access account admin app application appwrite auth client consumer crypto deploy dev

@@ -1,23 +1,27 @@
-import { endOf, skip, type Span } from './scan';
+import { endOf, lookBack, matchFrom, pattern, skip, type Span } from './scan';
+import type { Rule } from './scanner';
 
-const MARKER = /-----(BEGIN|END) [A-Z\d ]{0,24}PRIVATE KEY(?: BLOCK)?-----/g;
+const MARKER = /-----(BEGIN|END) [A-Z\d ]{0,24}PRIVATE KEY(?: BLOCK)?-----/y;
+const NEXT_MARKER = new RegExp(MARKER, 'g');
 const LONGEST_KEY = 16_384;
 const LINE_BREAK = /(?:\s|\\{1,8}[rn]){1,40}/y;
+const LINE_BREAK_BEFORE = pattern('y')`(?<=(${LINE_BREAK}))`;
 const HEADER_LINE = /(?:Proc-Type|DEK-Info|Version|Comment): [^\r\n\\]*/y;
 /** A long run of base64, or a short one that is all that its line holds. */
 const BODY_LINE = /(?:[A-Za-z\d+=]|\\?\/){20,80}|[A-Za-z\d+/=]{1,19}(?=[\r\n"'\\…]|\.\.\.|$)/y;
 const BODY_CHARACTER = /[A-Za-z\d+/=\r\n\\]/;
 
-/** The bodies of PEM private keys, also where the log has lost the start or the end of one. */
-export function findPrivateKeys(text: string): Span[] {
-  const markers = [...text.matchAll(MARKER)];
-  return markers.map((marker, position) => {
-    if (marker[1] === 'END') return bodyBefore(text, marker.index);
-    const start = skip(LINE_BREAK, text, endOf(marker));
-    const next = markers[position + 1];
-    const isWhole = next?.[1] === 'END' && next.index - start < LONGEST_KEY;
-    return { start, end: isWhole ? beforeLineBreak(text, next.index) : bodyEnd(text, start) };
-  });
+/** The body of a PEM private key, also where the log has lost its start or its end. */
+export const PRIVATE_KEY: Rule = { cues: ['-----BEGIN', '-----END'], read: readBody };
+
+function readBody(text: string, index: number): Span | null {
+  const marker = matchFrom(MARKER, text, index);
+  if (!marker) return null;
+  if (marker[1] === 'END') return bodyBefore(text, index);
+  const start = skip(LINE_BREAK, text, endOf(marker));
+  const next = matchFrom(NEXT_MARKER, text, start);
+  const isWhole = next?.[1] === 'END' && next.index - start < LONGEST_KEY;
+  return { start, end: isWhole ? beforeLineBreak(text, next.index) : bodyEnd(text, start) };
 }
 
 function bodyEnd(text: string, start: number): number {
@@ -39,6 +43,5 @@ function bodyBefore(text: string, marker: number): Span {
 }
 
 function beforeLineBreak(text: string, index: number): number {
-  const before = text.slice(Math.max(0, index - 40), index);
-  return index - (/(?:\s|\\{1,8}[rn])+$/.exec(before)?.[0].length ?? 0);
+  return index - lookBack(LINE_BREAK_BEFORE, text, index).length;
 }

@@ -42,6 +42,11 @@ export function endOf(match: RegExpExecArray): number {
   return match.index + match[0].length;
 }
 
+/** What the group in a sticky lookbehind holds at `index`, or the empty text. */
+export function lookBack(behind: RegExp, text: string, index: number): string {
+  return matchFrom(behind, text, index)?.[1] ?? '';
+}
+
 const REST_OF_LINE = /[^\r\n]*/y;
 
 export function lineEnd(text: string, index: number): number {
