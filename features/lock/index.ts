@@ -1,3 +1,2 @@
-import type { ReactNode } from 'react';
-
-export const LockGate = ({ children }: { children: ReactNode }): ReactNode => children;
+export { LockGate } from './components/LockGate';
+export { LockSettings } from './components/LockSettings';

@@ -1,1 +1,2 @@
 export type * from './DeviceAuth';
+export * from './lock';
