@@ -20,6 +20,12 @@ async function turnOnAutoLock(page, timeout) {
   await button(page, timeout).click();
 }
 
+function recordRequests(page, { endpoint }) {
+  const asked = [];
+  page.on('request', (request) => request.url().startsWith(endpoint) && asked.push(request.url()));
+  return asked;
+}
+
 async function leaveAndReturn(page) {
   await setForeground(page, false);
   await setForeground(page, true);
@@ -58,8 +64,7 @@ test('a cold start by a link shows nothing and asks no server until it is unlock
   await turnOnAutoLock(page, '15 minutes');
   await page.goto('about:blank');
 
-  const asked = [];
-  page.on('request', (request) => request.url().startsWith(server.endpoint) && asked.push(request));
+  const asked = recordRequests(page, server);
   await page.goto('/server/s1/health');
   await button(page, 'Cancel').click();
   await button(page, 'Try again').click();
@@ -69,6 +74,30 @@ test('a cold start by a link shows nothing and asks no server until it is unlock
   await authenticate(page);
   await expect(shown(page, 'Pub/sub')).toBeVisible();
   expect(asked).not.toEqual([]);
+});
+
+test('only an absence as long as the timeout locks, and then no server is asked', async ({
+  page,
+  serve,
+}) => {
+  const server = await serve(createStandIn());
+  await page.clock.install();
+  await openApp(page, { servers: [server] });
+  await expect(page.getByTestId('server-status')).toHaveText('Healthy');
+  await turnOnAutoLock(page, '5 minutes');
+  await leaveAndReturn(page);
+  await expect(autoLock(page)).toBeChecked();
+
+  await setForeground(page, false);
+  await page.clock.fastForward('05:00');
+  const asked = recordRequests(page, server);
+  await setForeground(page, true);
+  await button(page, 'Cancel').click();
+  await page.clock.fastForward('02:00');
+  await button(page, 'Try again').click();
+  expect(asked).toEqual([]);
+  await authenticate(page);
+  await expect.poll(() => asked.length).toBeGreaterThan(0);
 });
 
 test('the lock covers an open sheet, and gives it back', async ({ page }) => {
@@ -110,6 +139,6 @@ test('Settings gives the version, the plan and every server, also past the free 
   await expect(shown(page, /^\d+\.\d+\.\d+$/)).toBeVisible();
   await expect(shown(page, 'it pages no one')).toBeVisible();
   await expect(button(page, 'Restore')).toBeVisible();
-  await page.getByRole('button', { name: 'Staging' }).click();
-  await expect(page.getByLabel('Name')).toHaveValue('Staging');
+  await page.getByRole('button', { name: 'Client portal' }).click();
+  await expect(page.getByLabel('Name')).toHaveValue('Client portal');
 });

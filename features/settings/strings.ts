@@ -21,6 +21,5 @@ export const t = defineStrings('settings', {
   callsDetail:
     'The servers that you add. It has no account, no server of its own and no analytics.',
   callsStore: 'Purchases go through the app store.',
-  callsAds:
-    'On the free tier an ad network supplies the banner, and is told nothing of your servers.',
+  callsAds: 'On the free tier an ad network supplies the banner.',
 });

@@ -34,9 +34,8 @@ export function useLock<Selected>(select: (lock: Lock) => Selected): Selected {
 /** Locks as the app comes and goes, and holds back requests meanwhile. Returns how to stop. */
 export function watchLock(runtime: Runtime): () => void {
   const lock = lockOf(runtime);
-  // Covered counts as locked, or requests would leave between the return and the verdict on it.
   const holdRequests = ({ phase }: Lock): void =>
-    updatePresence(runtime, { locked: phase !== 'open' });
+    updatePresence(runtime, { locked: phase === 'locked' });
   holdRequests(lock.getState());
   const stops = [
     lock.subscribe(holdRequests),

@@ -42,14 +42,21 @@ test('each absence is timed by itself', async () => {
   expect(phone.phase()).toBe('locked');
 });
 
-test('requests are not let go for an instant by a return that locks', async () => {
+test('a request that waits in the background is not let go by a return that locks', async () => {
   const phone = await unlockedPhone(0);
+  const { queryClient } = phone.runtime;
+  const queryFn = jest.fn(async () => 'answer');
+  queryClient.mount();
   phone.leave();
-  const onChange = jest.fn();
-  const stop = onlineManager.subscribe(onChange);
+  void queryClient.fetchQuery({ queryKey: ['health'], queryFn });
   phone.comeBack();
-  stop();
-  expect(onChange).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(MINUTE);
+  expect(queryFn).not.toHaveBeenCalled();
+
+  void unlock(phone.runtime, 'Unlock');
+  await phone.answer('passed');
+  expect(queryFn).toHaveBeenCalled();
+  queryClient.unmount();
 });
 
 test('setting the clock back does not skip the lock', async () => {
