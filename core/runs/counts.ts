@@ -37,7 +37,7 @@ export interface Amount {
   atLeast: boolean;
 }
 
-export type TallyFigure = Exclude<keyof RunTally, 'oldestUnfinishedAt'>;
+type TallyFigure = Exclude<keyof RunTally, 'oldestUnfinishedAt'>;
 
 /** Adds up servers' totals, of which an unknown one is undefined. */
 export function sumTotals(totals: readonly (number | undefined)[]): Amount {

@@ -35,7 +35,7 @@ export function lineHolding(text: MaskedText, headline: string): TextSpan | null
   return { start: text.lastIndexOf('\n', at) + 1, end: lineEnd === -1 ? text.length : lineEnd };
 }
 
-export interface RowPiece extends TextSpan {
+interface RowPiece extends TextSpan {
   /** The match that this piece shows all or part of. */
   match: TextSpan | null;
 }

@@ -6,7 +6,7 @@ export const RUN_WINDOWS = { hour: HOUR, day: DAY };
 export type RunWindow = keyof typeof RUN_WINDOWS;
 
 /** What can be said of a cause only once every run of the window has been read. */
-export interface CauseHistory {
+interface CauseHistory {
   firstAt: number;
   /** Runs in each equal part of the window, oldest first. */
   histogram: number[];

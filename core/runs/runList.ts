@@ -1,6 +1,6 @@
 import type { ExecutionStatus, Failure, Page, ServerFunction } from '../model';
 import type { RunTally } from './counts';
-import { FAILED_OR_UNFINISHED, type Run, UNFINISHED } from './run';
+import { FAILED_OR_UNFINISHED, isUnfinished, type Run, UNFINISHED } from './run';
 
 /** One function's runs, newest first, as far as they have been read. */
 export interface RunList {
@@ -33,15 +33,16 @@ export interface Load {
 }
 
 /** What a view downloads by itself, and again for each "Load more". Cloud bills by the run. */
-export const LOAD_BUDGET: Load = { bytes: 4_000_000, runs: 500 };
+export const LOAD_BUDGET: Load = { bytes: 4_000_000, runs: 300 };
 /** The most output that one server's lists hold. The rest is fetched when its run is opened. */
 export const KEPT_OUTPUT_CHARS = 8_000_000;
 
-const PAGE_GROWTH = 5;
-const LARGEST_PAGE = 100;
+const PAGE_GROWTH = 3;
+/** Appwrite's own default. Heavy runs can follow light ones, and the server must hold a whole page. */
+const LARGEST_PAGE = 25;
 
 /** More unfinished runs than this would bury the failed ones, so they are listed apart. */
-const BACKLOG_FROM = 50;
+const BACKLOG_FROM = 30;
 
 interface ListSource {
   fn: ServerFunction;
@@ -62,7 +63,7 @@ function emptyList(fn: ServerFunction, statuses: RunList['statuses']): RunList {
 }
 
 export function failedRunList({ fn, tally }: ListSource): RunList {
-  return tally && tally.failed > 0 && tally.unfinished > BACKLOG_FROM
+  return tally && tally.unfinished > BACKLOG_FROM
     ? { ...emptyList(fn, ['failed']), backlog: tally.unfinished }
     : emptyList(fn, FAILED_OR_UNFINISHED);
 }
@@ -104,12 +105,14 @@ export function withRunPage(
     left -= outputChars(run);
     return run;
   });
+  // An unfinished run has no output yet, so it tells nothing of what the failed ones weigh.
+  const weighed = added.filter((run) => !isUnfinished(run) || !list.statuses.includes('failed'));
   return {
     ...list,
     runs: list.runs.concat(added),
     total: list.total ?? page.total,
     next: added.length > 0 ? page.next : null,
-    lastPage: { bytes: page.bytes, runs: page.items.length },
+    lastPage: { bytes: page.bytes, runs: Math.max(weighed.length, 1) },
     failure: null,
   };
 }

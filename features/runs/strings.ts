@@ -10,6 +10,7 @@ export const t = defineStrings('runs', {
   stuckNote_other: '{{amount}} stuck runs, oldest {{age}}',
   withoutResult_one: '{{amount}} run without a result',
   withoutResult_other: '{{amount}} runs without a result',
+  backlog: '{{amount}} runs with no result recorded',
   runsUnread: 'Failed runs could not be read',
   someRunsUnread: 'Some failed runs could not be read',
   notCounted: 'Not counted: {{names}}',

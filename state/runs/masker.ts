@@ -4,7 +4,7 @@ import { serversOf } from '../servers';
 import { readSavedKeys } from '../servers/keys';
 import { maskedKey } from './keys';
 
-export type MaskRun = (execution: Execution) => Run;
+type MaskRun = (execution: Execution) => Run;
 
 /** Gives a masker that knows every saved key. Keep it no longer than one load. */
 export const maskerOf = perRuntime((runtime): (() => Promise<MaskRun>) => {

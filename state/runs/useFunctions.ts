@@ -30,14 +30,14 @@ export function useFunctions(server: Server): Functions {
     queryKey: functionsKey(server.id),
     queryFn: skipToken,
   });
+  const failure = whyNotCurrent(useCountReading(server));
   const items = useMemo(
     () =>
       counts && !counts.failure
         ? worstFunctionsFirst(counts.functions)
-        : listed?.map((fn) => ({ fn, failure: counts?.failure ?? undefined })),
-    [counts, listed],
+        : listed?.map((fn) => ({ fn, failure: failure ?? undefined })),
+    [counts, listed, failure],
   );
-  const failure = whyNotCurrent(useCountReading(server));
   return {
     items,
     error: failure && new ServerError(failure),

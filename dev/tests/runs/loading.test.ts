@@ -80,13 +80,13 @@ describe('a bad deploy of 5,000 failures of 2 MB', () => {
   });
 });
 
-test('small runs load by the hundred, and to the end on request', async () => {
+test('300 small runs load at once, and the rest on request', async () => {
   const { loaded, loadMore } = await open(
-    await oneServer([makeFunction('f', { runs: makeRuns(700, { errors: 'Error: no' }) })]),
+    await oneServer([makeFunction('f', { runs: makeRuns(450, { errors: 'Error: no' }) })]),
   );
-  expect(causesOf(loaded())).toMatchObject([{ count: 500, history: null }]);
+  expect(causesOf(loaded())).toMatchObject([{ count: 300, history: null }]);
   await loadMore();
-  expect(causesOf(loaded())).toMatchObject([{ count: 700, history: { isNew: false } }]);
+  expect(causesOf(loaded())).toMatchObject([{ count: 450, history: { isNew: false } }]);
 });
 
 test.each(VERSIONS)(

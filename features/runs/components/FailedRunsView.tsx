@@ -25,7 +25,7 @@ import { headlineOf } from '../words';
 import { CauseCard } from './CauseCard';
 import { type RenewableRunLists, RunListsEnd } from './RunListsEnd';
 import { RunRow } from './RunRow';
-import { StuckBacklogs } from './StuckBacklogs';
+import { RunBacklogs } from './RunBacklogs';
 import { WindowPicker } from './WindowPicker';
 
 type Item = { server: Server; run: Run } & (
@@ -78,6 +78,7 @@ export function FailedRunsView({
   const { lists = [] } = runs;
   const causes = causeItems(lists, window);
   const items = scope.of === 'function' ? causes.concat(runItems(lists, window)) : causes;
+  const hasTrouble = items.length > 0 || lists.some(({ list }) => list.backlog > 0);
 
   function renderItem({ item }: { item: Item }): ReactElement {
     const { server, run } = item;
@@ -125,14 +126,12 @@ export function FailedRunsView({
       }
       ListFooterComponent={
         <View gap="md" paddingTop={scope.of === 'function' ? 'md' : 0}>
-          <StuckBacklogs lists={lists} inFleet={inFleet} />
+          <RunBacklogs lists={lists} inFleet={inFleet} />
           <RunListsEnd
             runs={runs}
             window={window}
             inFleet={inFleet}
-            empty={
-              items.length > 0 ? null : { title: t(`none_${window}`), detail: t('noneDetail') }
-            }
+            empty={hasTrouble ? null : { title: t(`none_${window}`), detail: t('noneDetail') }}
           />
           {footer}
         </View>

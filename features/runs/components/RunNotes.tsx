@@ -19,6 +19,8 @@ export function RunNotes({ server }: { server: Server }): ReactNode {
   const now = useNow(MINUTE / 4);
   if (reading.state !== 'read') return null;
   return runNotes(reading.counts, now).map((note) => (
-    <Text key={note.kind}>{describeNote(note, now)}</Text>
+    <Text key={note.kind} color="secondary">
+      {describeNote(note, now)}
+    </Text>
   ));
 }

@@ -2,23 +2,24 @@ import { useFunctions } from '@midwatch/state';
 import { EmptyState, PagedList, Screen, ScreenTitle } from '@midwatch/ui';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
-import { QueryPlaceholder, StaleNotice, useRouteServer } from '../../common';
+import { FailureNotice, QueryPlaceholder, StaleNotice, useRouteServer } from '../../common';
 import { FunctionRow } from '../components/FunctionRow';
 import { RefreshButton } from '../components/RefreshButton';
 import { t } from '../strings';
 
 export function FunctionsScreen(): ReactNode {
   const functions = useFunctions(useRouteServer());
-  const { items } = functions;
+  const { items, error, refetch } = functions;
+  const worst = items?.find(({ tally }) => tally);
   return (
     <Screen>
       <PagedList
         // A new worst function starts the list again, at its top and in reading order.
-        key={items?.find(({ tally }) => tally)?.fn.id}
+        key={worst?.fn.id}
         items={items ?? []}
         keyOf={({ fn }) => fn.id}
         renderRow={(listed) => <FunctionRow {...listed} />}
-        onRefresh={functions.refetch}
+        onRefresh={refetch}
         header={
           <>
             <ScreenTitle
@@ -27,7 +28,12 @@ export function FunctionsScreen(): ReactNode {
             >
               <RefreshButton query={functions} />
             </ScreenTitle>
-            {items && <StaleNotice query={functions} />}
+            {items &&
+              (error && !worst ? (
+                <FailureNotice title={t('runsUnread')} failure={error.failure} onRetry={refetch} />
+              ) : (
+                <StaleNotice query={functions} />
+              ))}
           </>
         }
         footer={

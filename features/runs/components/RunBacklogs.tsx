@@ -9,7 +9,7 @@ import { t } from '../strings';
 import { amountValues, dotted } from '../words';
 
 /** The way to unfinished runs that are too many to list among the failed ones. */
-export function StuckBacklogs({
+export function RunBacklogs({
   lists,
   inFleet,
 }: {
@@ -25,7 +25,7 @@ export function StuckBacklogs({
           key={`${server.id}/${list.fn.id}`}
           icon={Hourglass}
           iconColor="degraded"
-          title={t('withoutResult', amountValues(sumTotals([list.backlog])))}
+          title={t('backlog', amountValues(sumTotals([list.backlog])))}
           subtitle={dotted(inFleet && server.name, list.fn.name)}
           onPress={() => router.push(routes.waitingRuns(server.id))}
         />
