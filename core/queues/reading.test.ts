@@ -64,6 +64,23 @@ describe('a draining queue', () => {
     expect(read([400, 1300, 2200, 1600, 1000, 400]).clearInMs).toBeCloseTo(40 * SECOND);
   });
 
+  it('is told from a growing one however often each stair of its course is sampled', () => {
+    const stairs = [400, 1300, 2200, 1600, 1000, 400];
+    const expected = [null, null, 'growing', null, 'draining', 'draining'];
+    fc.assert(
+      fc.property(fc.array(fc.nat(10), { minLength: 6, maxLength: 6 }), (repeats) => {
+        let samples = [];
+        stairs.forEach((size, minute) => {
+          for (let repeat = 0; repeat <= repeats[minute]; repeat++) {
+            samples = add(samples, minute * MINUTE + repeat * 5 * SECOND, size);
+            if (expected[minute]) expect(readQueue(samples).kind).toBe(expected[minute]);
+          }
+        });
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+
   it('shows in a live view ten seconds after its worker is back', () => {
     const sizes = [...series(60, (index) => 3000 + 8 * index), 3422, 3372];
     expect(read(sizes, 5 * SECOND)).toMatchObject({ kind: 'draining', perMinute: -600 });
@@ -108,6 +125,11 @@ describe('a queue that does not fall', () => {
     const samples = watch([40, 5, 60, 12, 80, 3, 55, 20, 70]);
     expect(readQueue(samples).kind).toBe('keepingUp');
     expect(stalledFor(samples)).toBeNull();
+  });
+
+  it('is keeping up through a short run of bad luck, unless it holds many jobs', () => {
+    expect(read([4, 0, 1, 3, 3, 8]).kind).toBe('keepingUp');
+    expect(read([4, 0, 500, 500, 500]).kind).toBe('notDraining');
   });
 
   it('is not keeping up if it hovers above 1,000', () => {

@@ -13,7 +13,7 @@ export type QueueReading =
 const MIN_SAMPLES = 3;
 /** Five checks of the fleet. A busy queue often passes four without being seen to fall. */
 const STALL_MS = 3.5 * MINUTE;
-/** For this long after it was seen to fall, a queue still counts as keeping up. */
+/** For this long after it was seen to fall, a queue of any size still counts as keeping up. */
 const GRACE_MS = 1.5 * MINUTE;
 /** A healthy worker lets this many pile up by chance, so a rate among so few would mislead. */
 const HANDFUL = 25;
@@ -50,8 +50,10 @@ export function readQueue(samples: QueueSamples): QueueReading {
     const level = stretch.slice(lastElsewhere + 1);
     return notDraining(level.length >= MIN_SAMPLES ? level : recent);
   }
-  const seenWorking = held.length < stretch.length && spanOf(held) < GRACE_MS;
-  return seenWorking ? { kind: 'keepingUp' } : notDraining(held);
+  const seenWorking = held.length < stretch.length;
+  return seenWorking && (latest.size < HANDFUL || spanOf(held) < GRACE_MS)
+    ? { kind: 'keepingUp' }
+    : notDraining(held);
 }
 
 /** How long the queue has held jobs without once falling, if that is too long to be chance. */

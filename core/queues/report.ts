@@ -1,4 +1,4 @@
-import { type Failure, HOUR, MINUTE, SECOND } from '../model';
+import { type Failure, MINUTE, SECOND } from '../model';
 import { BACKLOG_LIMIT, type QueueDepth, type QueueName } from './catalog';
 import { type FailedJobCounts, type FailedJobs, readFailedJobs } from './failedJobs';
 import { QUEUE_GAP_MS, type QueueSample, type QueueSamples, stretchStart } from './history';
@@ -30,6 +30,7 @@ export interface QueueReport {
 }
 
 const LAST_VISIT_MATTERS_MS = 5 * MINUTE;
+const SPARKLINE_MS = 15 * MINUTE;
 const EARLY_SAMPLING_MS = 14 * SECOND;
 
 export function reportQueue(
@@ -52,7 +53,7 @@ export function reportQueue(
     stalledMs: size ? stalledFor(stretch) : null,
     failedJobs: readFailedJobs(failedCounts, now),
     lastVisit: watchedMs < LAST_VISIT_MATTERS_MS ? (samples[start - 1] ?? null) : null,
-    recent: stretch.filter(({ at }) => now - at <= HOUR),
+    recent: stretch.filter(({ at }) => now - at <= SPARKLINE_MS),
   };
 }
 
@@ -69,7 +70,7 @@ export function wantsEarlySample(samples: QueueSamples, now: number): boolean {
   return latest.at - first.at < EARLY_SAMPLING_MS || readQueue(samples).kind === 'tooFewSamples';
 }
 
-export function isBacklog({ size }: QueueReport): boolean {
+function isBacklog({ size }: QueueReport): boolean {
   return size !== null && size >= BACKLOG_LIMIT;
 }
 
@@ -103,5 +104,10 @@ const WORST_FIRST: ((report: QueueReport) => boolean)[] = [
 
 export function worstQueueFirst(a: QueueReport, b: QueueReport): number {
   const rank = (report: QueueReport): number => WORST_FIRST.findIndex((fits) => fits(report));
-  return rank(a) - rank(b) || (b.size ?? -1) - (a.size ?? -1) || newFailures(b) - newFailures(a);
+  return (
+    rank(a) - rank(b) ||
+    (b.size ?? -1) - (a.size ?? -1) ||
+    newFailures(b) - newFailures(a) ||
+    (b.failedJobs?.count ?? -1) - (a.failedJobs?.count ?? -1)
+  );
 }

@@ -21,6 +21,8 @@ const ABOUT_A_MINUTE = 58 * SECOND;
 const PROOF = { trend: 2.5, turn: 4.5 };
 /** By what factor the pace must differ to be a new one. A single step may be just a burst. */
 const NEW_PACE = { overSteps: 2, inOneStep: 10 };
+/** A pace, in jobs a minute and as a share of the queue, too great to be dismissed as noise. */
+const STEEP = { jobs: 50, share: 0.05 };
 /** Below this many, one jump would pass for noise. */
 const MIN_WOBBLES = 4;
 /** The median of a squared standard normal. */
@@ -34,12 +36,16 @@ export function trendOf(samples: QueueSamples): Trend {
   const steps = stepsOf(samples);
   const course = latestCourse(steps);
   const trend = judge(course);
-  if (sum(course).minutes > 1 || (trend.kind === 'moving' && isFirstOfItsKind(course, steps))) {
-    return trend;
-  }
-  // Jobs that come in batches make a staircase, and so short a course may be just one stair.
+  const isShort = sum(course).minutes <= 1;
+  if (trend.kind === 'moving' && (!isShort || isFirstOfItsKind(course, steps))) return trend;
+
+  // Jobs that come or go in batches make a staircase. Seen closely, a short course may be just one
+  // stair, and in a long one the stairs pass for noise.
   const byMinute = judge(latestCourse(stepsOf(onePerMinute(samples))));
-  return byMinute.kind === 'moving' ? byMinute : trend;
+  if (byMinute.kind !== 'moving') return trend;
+  const isSteep =
+    Math.abs(byMinute.perMinute) >= Math.max(STEEP.jobs, STEEP.share * (samples.at(-1)?.size ?? 0));
+  return isShort || isSteep ? byMinute : trend;
 }
 
 function judge(course: Step[]): Trend {

@@ -68,6 +68,7 @@ export const t = defineStrings('queues', {
   line: '{{queue}} queue at {{size, number}}',
   lineSince: '{{line}} ({{lastVisit}})',
   lineGrowing: '{{line}} and growing',
+  lineGrowingFor: '{{line}} and growing, with no fall in {{duration}}. Check its worker',
   lineDraining: '{{line}} and draining',
   lineUnchanged: '{{line}}, not moving for {{duration}}. Check its worker',
   lineStalled: '{{line}}, not draining for {{duration}}. Check its worker',

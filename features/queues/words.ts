@@ -57,10 +57,14 @@ export function newFailuresText(report: QueueReport): string | null {
 export function heldUpText(report: QueueReport, now: number): string {
   const { name, size, reading, stalledMs } = report;
   const line = t('line', { queue: queueTitle(name), size: size ?? 0 });
-  if (reading?.kind === 'growing') return t('lineGrowing', { line });
+  const duration = stalledMs === null ? null : formatDuration(stalledMs, 'long');
+  if (reading?.kind === 'growing') {
+    // Below the limit the card reads Healthy, so the line must make its own case.
+    const isNote = duration !== null && reading.limitInMs !== null;
+    return isNote ? t('lineGrowingFor', { line, duration }) : t('lineGrowing', { line });
+  }
   if (reading?.kind === 'draining') return t('lineDraining', { line });
-  if (reading?.kind === 'notDraining' && stalledMs !== null) {
-    const duration = formatDuration(stalledMs, 'long');
+  if (reading?.kind === 'notDraining' && duration !== null) {
     return t(reading.unchanged ? 'lineUnchanged' : 'lineStalled', { line, duration });
   }
   const lastVisit = report.lastVisit?.size === size ? null : lastVisitText(report, now);

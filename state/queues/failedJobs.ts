@@ -5,6 +5,7 @@ import {
   QUEUE_NAMES,
   type QueueName,
   releaseIn,
+  SECOND,
   type Server,
 } from '@midwatch/core';
 import type { CallOptions } from '@midwatch/client';
@@ -14,8 +15,10 @@ import { clientFor, installationKey } from '../servers';
 import { queueHistoriesOf, recordFailedJobs } from './history';
 import { startJob } from './jobs';
 
+/** Counts start when a round of checks ends, and rounds differ in length. */
+const SLACK_MS = 10 * SECOND;
 /** Queues that have had failures are counted with the fleet's checks, the others less often. */
-const EVERY_MS = { withFailures: MINUTE, all: 5 * MINUTE };
+const EVERY_MS = { withFailures: MINUTE - SLACK_MS, all: 5 * MINUTE - SLACK_MS };
 
 /** Reads and records those of the counts that mean something on this server. */
 export async function countFailedJobs(

@@ -1,9 +1,9 @@
-import { SECOND, type Server } from '@midwatch/core';
+import type { Server } from '@midwatch/core';
 import { partialMatchKey } from '@tanstack/react-query';
 import { isAnswering, isChecking, isFailing, snapshotOf } from '../health';
 import { mayAsk, presenceOf, type Runtime } from '../runtime';
-import { serverKey, serversOf } from '../servers';
-import { sampleEarlyIfDue } from './earlySamples';
+import { findServer, serverKey, serversOf } from '../servers';
+import { EARLY_INTERVAL_MS, sampleEarlyIfDue } from './earlySamples';
 import { countFailedJobsIfDue } from './failedJobs';
 
 /** Its verdict is in, and it is well enough for more questions. */
@@ -17,29 +17,34 @@ function hasRoom(runtime: Runtime, server: Server): boolean {
   );
 }
 
-/** Both jobs are kept by installation, so its second project finds nothing left to do. */
-function doWhatIsDue(runtime: Runtime, server: Server): void {
-  if (!mayAsk(presenceOf(runtime).getState()) || !hasRoom(runtime, server)) return;
-  sampleEarlyIfDue(runtime, server, Date.now());
-  countFailedJobsIfDue(runtime, server, Date.now());
-}
-
 /** Takes early samples and counts failed jobs, until the returned function is called. */
 export function watchQueues(runtime: Runtime): () => void {
-  const servers = serversOf(runtime);
-  const timer = setInterval(() => {
-    for (const server of servers.getState()) doWhatIsDue(runtime, server);
-  }, SECOND);
-  // What waits for a round of health checks starts as it ends, not at the next tick.
+  const timers = new Map<string, ReturnType<typeof setTimeout>>();
+
+  // Both jobs are kept by installation, so its second project finds nothing left to do.
+  function doWhatIsDue(serverId: string): void {
+    const server = findServer(runtime, serverId);
+    if (!server || !mayAsk(presenceOf(runtime).getState()) || !hasRoom(runtime, server)) return;
+    countFailedJobsIfDue(runtime, server, Date.now());
+    if (!sampleEarlyIfDue(runtime, server, Date.now()) || timers.has(serverId)) return;
+    const lookAgain = (): void => {
+      timers.delete(serverId);
+      doWhatIsDue(serverId);
+    };
+    timers.set(serverId, setTimeout(lookAgain, EARLY_INTERVAL_MS));
+  }
+
   const unsubscribe = runtime.queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success' || event.action.manual) return;
-    const checked = servers
+    const hasEnded =
+      event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
+    if (!hasEnded) return;
+    const checked = serversOf(runtime)
       .getState()
       .find(({ id }) => partialMatchKey(event.query.queryKey, serverKey(id)));
-    if (checked) doWhatIsDue(runtime, checked);
+    if (checked) doWhatIsDue(checked.id);
   });
   return () => {
-    clearInterval(timer);
     unsubscribe();
+    timers.forEach((timer) => clearTimeout(timer));
   };
 }

@@ -15,7 +15,7 @@ import { t } from './strings';
 
 export const VALUE_TICKS = 3;
 const LABEL_SIZE = 11;
-const GAP_LABEL_WIDTH = 68;
+const GAP_LABEL_WIDTH = 60;
 const SMALLEST_GAP_WIDTH = 3;
 /** Where the clock labels stand, as shares of the width. */
 const TIME_TICKS = [0, 1 / 3, 2 / 3];
@@ -68,7 +68,7 @@ export function Plot(props: PlotProps & Layout): ReactNode {
             opacity={0.5}
           />
           {gap.width >= GAP_LABEL_WIDTH && (
-            <Label x={gap.x + gap.width / 2} y={top + 16} textAnchor="middle">
+            <Label x={gap.x + gap.width / 2} y={top + 16} fontSize={10} textAnchor="middle">
               {t('gap')}
             </Label>
           )}

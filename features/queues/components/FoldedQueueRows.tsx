@@ -18,7 +18,10 @@ function isIdle(report: QueueReport): boolean {
 export function FoldedQueueRows({ serverId, reports, stale }: FoldedQueueRowsProps): ReactNode {
   const [unfolded, setUnfolded] = useState(false);
   const idle = reports.filter(isIdle);
-  const listed = [...reports.filter((report) => !isIdle(report)), ...(unfolded ? idle : [])];
+  // Where no size is known at all, that is said once above and not on each row.
+  const anySize = reports.some(({ size }) => size !== null);
+  const busy = reports.filter((report) => (anySize ? !isIdle(report) : needsAttention(report)));
+  const listed = unfolded ? [...busy, ...idle] : busy;
 
   return (
     <>

@@ -18,9 +18,15 @@ const LOOKS: Record<QueueReading['kind'], { icon: Glyph; tone: Tone }> = {
   tooFewSamples: { icon: CircleQuestionMark, tone: 'secondary' },
 };
 
+function rateOf(reading: QueueReading | null): string {
+  if (reading && 'perMinute' in reading) return formatRate(reading.perMinute);
+  return reading?.kind === 'notDraining' && reading.unchanged
+    ? formatNumber(0)
+    : t('unknownFigure');
+}
+
 function figuresOf(report: QueueReport): ComponentProps<typeof Figures>['figures'] {
   const { size, reading, failedJobs } = report;
-  const rate = reading && 'perMinute' in reading ? formatRate(reading.perMinute) : null;
   const failed = failedJobs && {
     value: formatNumber(failedJobs.count),
     caption: failedJobs.rise > 0 ? t('failedNew', { count: failedJobs.rise }) : t('failed'),
@@ -31,7 +37,7 @@ function figuresOf(report: QueueReport): ComponentProps<typeof Figures>['figures
       caption: t('waiting'),
       color: isHeldUp(report) ? 'degraded' : 'text',
     },
-    { value: rate ?? t('unknownFigure'), caption: t('aMinute') },
+    { value: rateOf(reading), caption: t('aMinute') },
     ...(failed ? [failed] : []),
   ];
 }

@@ -1,4 +1,4 @@
-import { needsAttention, type Server } from '@midwatch/core';
+import type { Server } from '@midwatch/core';
 import { useQueueHistories, useQueueOverview } from '@midwatch/state';
 import { Row, Section } from '@midwatch/ui';
 import { router } from 'expo-router';
@@ -25,13 +25,14 @@ export function ServerQueues({ server }: { server: Server }): ReactNode {
           onPress={() => router.push(routes.queues(server.id))}
         />
       ) : (
-        missing && <Row title={missing.title} titleColor="secondary" />
+        missing && (
+          <Row
+            title={missing.title}
+            subtitle={coverage.kind === 'failing' ? missing.detail : undefined}
+          />
+        )
       )}
-      <FoldedQueueRows
-        serverId={server.id}
-        stale={stale}
-        reports={hasNoSizes ? reports.filter(needsAttention) : reports}
-      />
+      <FoldedQueueRows serverId={server.id} stale={stale} reports={reports} />
     </Section>
   );
 }
