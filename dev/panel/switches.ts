@@ -18,7 +18,7 @@ import {
   type StandInState,
 } from '../server';
 
-export interface Target {
+interface Target {
   state: StandInState;
   project: Project;
 }

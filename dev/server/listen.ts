@@ -9,7 +9,7 @@ import { cors } from 'hono/cors';
 
 import { pause, type Fetch } from './wire';
 
-export interface Listening {
+interface Listening {
   /** http://127.0.0.1:PORT/v1 */
   endpoint: string;
   close: () => Promise<void>;

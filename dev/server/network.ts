@@ -1,11 +1,11 @@
 import { createStandIn, type StandIn, type StandInOptions } from './standIn';
 import { abortable, connectionFailure, pause, type Fetch } from './wire';
 
-export interface HostedStandIn extends StandIn {
+interface HostedStandIn extends StandIn {
   endpoint: string;
 }
 
-export interface StandInNetwork {
+interface StandInNetwork {
   /** In-process. A host that was never added fails as an unknown name does. */
   fetch: Fetch;
   /** Puts a new stand-in on a host such as "shop.test". */

@@ -52,7 +52,7 @@ export const WIRE_FAULTS = [
   'html',
   'wrongShape',
 ] as const;
-export type WireFault = (typeof WIRE_FAULTS)[number];
+type WireFault = (typeof WIRE_FAULTS)[number];
 
 export interface CannedReply {
   status: number;
