@@ -70,7 +70,7 @@ export function wantsEarlySample(samples: QueueSamples, now: number): boolean {
   return latest.at - first.at < EARLY_SAMPLING_MS || readQueue(samples).kind === 'tooFewSamples';
 }
 
-function isBacklog({ size }: QueueReport): boolean {
+export function isBacklog({ size }: QueueReport): boolean {
   return size !== null && size >= BACKLOG_LIMIT;
 }
 

@@ -73,8 +73,7 @@ export const t = defineStrings('queues', {
   lineUnchanged: '{{line}}, not moving for {{duration}}. Check its worker',
   lineStalled: '{{line}}, not draining for {{duration}}. Check its worker',
   lineFailures: '{{queue}} queue: {{failures}}',
-  moreQueues_one: '{{count}} more queue needs attention',
-  moreQueues_other: '{{count}} more queues need attention',
+  moreLines: 'And {{count}} more under Queues',
 
   needAttention: 'Need attention',
   moving: 'Moving',

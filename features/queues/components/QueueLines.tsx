@@ -1,7 +1,7 @@
 import {
   currentReports,
+  isBacklog,
   isHeldUp,
-  needsAttention,
   type QueueReport,
   SECOND,
   type Server,
@@ -12,45 +12,57 @@ import type { ReactNode } from 'react';
 import { queueTitle, t } from '../strings';
 import { heldUpText, newFailuresText } from '../words';
 
-const QUEUES_NAMED = 3;
+const MOST_LINES = 3;
 
-/** The queues that need attention, worst first, as lines of a card. Nothing if there are none. */
-export function QueueLines({ server }: { server: Server }): ReactNode {
-  const overview = useQueueOverview(server);
-  const troubled = currentReports(overview).filter(needsAttention);
-  if (troubled.length === 0) return null;
-
-  return (
-    <View gap={2}>
-      {troubled.slice(0, QUEUES_NAMED).map((report) => (
-        <QueueTrouble key={report.name} stale={overview.stale} report={report} />
-      ))}
-      {troubled.length > QUEUES_NAMED && (
-        <Text variant="caption">{t('moreQueues', { count: troubled.length - QUEUES_NAMED })}</Text>
-      )}
-    </View>
-  );
+interface QueueLinesProps {
+  server: Server;
+  /** Backlogs are reasons for the status. Notes are trouble that leaves it as it is. */
+  only?: 'backlogs' | 'notes';
 }
 
-function QueueTrouble({ report, stale }: { report: QueueReport; stale: boolean }): ReactNode {
-  const now = useNow(30 * SECOND);
-  const color = stale ? 'secondary' : 'text';
-  const failures = newFailuresText(report);
-  const hasMoved = report.recent.some(({ size }) => size !== report.size);
+/** The queues that need attention, worst first, as lines of a card. Nothing if there are none. */
+export function QueueLines({ server, only }: QueueLinesProps): ReactNode {
+  const overview = useQueueOverview(server);
+  const reports = currentReports(overview);
+  const heldUpLine = (report: QueueReport): ReactNode => (
+    <HeldUpLine key={report.name} report={report} stale={overview.stale} />
+  );
+  const backlogs = reports.filter(isBacklog).map(heldUpLine);
+  const notes = [
+    ...reports.filter((report) => isHeldUp(report) && !isBacklog(report)).map(heldUpLine),
+    ...reports.flatMap(failuresLine),
+  ];
+  const lines = only ? { backlogs, notes }[only] : [...backlogs, ...notes];
 
   return (
     <>
-      {isHeldUp(report) && (
-        <View flexDirection="row" alignItems="center" gap="sm">
-          <Text flex={1} color={color}>
-            {heldUpText(report, now)}
-          </Text>
-          {hasMoved && <Sparkline points={report.recent} tone={stale ? 'secondary' : 'degraded'} />}
-        </View>
-      )}
-      {failures && (
-        <Text color={color}>{t('lineFailures', { queue: queueTitle(report.name), failures })}</Text>
+      {lines.slice(0, MOST_LINES)}
+      {lines.length > MOST_LINES && (
+        <Text variant="caption">{t('moreLines', { count: lines.length - MOST_LINES })}</Text>
       )}
     </>
+  );
+}
+
+function failuresLine(report: QueueReport): ReactNode[] {
+  const failures = newFailuresText(report);
+  if (!failures) return [];
+  return [
+    <Text key={`${report.name}/failures`} color="secondary">
+      {t('lineFailures', { queue: queueTitle(report.name), failures })}
+    </Text>,
+  ];
+}
+
+function HeldUpLine({ report, stale }: { report: QueueReport; stale: boolean }): ReactNode {
+  const now = useNow(30 * SECOND);
+  const hasMoved = report.recent.some(({ size }) => size !== report.size);
+  return (
+    <View flexDirection="row" alignItems="center" gap="sm">
+      <Text flex={1} color={isBacklog(report) && !stale ? 'text' : 'secondary'}>
+        {heldUpText(report, now)}
+      </Text>
+      {hasMoved && <Sparkline points={report.recent} tone={stale ? 'secondary' : 'degraded'} />}
+    </View>
   );
 }
