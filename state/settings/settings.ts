@@ -1,3 +1,4 @@
+import { IDLE_TIMEOUTS_MIN } from '@midwatch/core';
 import { z } from 'zod';
 import { createStore, useStore } from 'zustand';
 import { persist } from 'zustand/middleware';
@@ -8,7 +9,7 @@ const RECORD = 'settings';
 
 const settingsSchema = z.object({
   autoLock: z.boolean(),
-  idleTimeoutMin: z.literal([0, 1, 5, 15]),
+  idleTimeoutMin: z.literal(IDLE_TIMEOUTS_MIN),
   /** The store's last answer, which stands while the store cannot be reached. */
   isPro: z.boolean(),
   activeServerId: z.string().nullable(),

@@ -1,4 +1,4 @@
-import { View } from '@tamagui/core';
+import { isWeb, View } from '@tamagui/core';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -126,6 +126,7 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): Reac
         onValueChange={onChange}
         hitSlop={12}
         trackColor={{ true: palette.accent }}
+        {...(isWeb && { activeThumbColor: 'white', style: { height: 26 } })}
       />
     </RowContent>
   );

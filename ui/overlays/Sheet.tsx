@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useId, useState } from 'react';
 import { SheetPanel, type SheetProps } from './SheetPanel';
 
 /**
@@ -7,12 +7,14 @@ import { SheetPanel, type SheetProps } from './SheetPanel';
  * in it belongs inside it too. Nothing is mounted while it is closed.
  */
 export function Sheet(props: SheetProps): ReactNode {
+  // The portal lists sheets without keys, so one would inherit the slide of another that is closing.
+  const key = useId();
   const [onScreen, setOnScreen] = useState(props.open);
   if (props.open && !onScreen) setOnScreen(true);
   if (!onScreen) return null;
   return (
     <Portal>
-      <SheetPanel {...props} onGone={() => setOnScreen(false)} />
+      <SheetPanel key={key} {...props} onGone={() => setOnScreen(false)} />
     </Portal>
   );
 }

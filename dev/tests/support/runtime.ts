@@ -35,7 +35,7 @@ export function createTestRuntime({
     allowLoopbackHttp: true,
     vault: memoryVault(),
     storage: memoryStorage(),
-    deviceAuth: { authenticate: async () => 'passed' },
+    deviceAuth: { authenticate: async () => 'passed', coverInSwitcher: async () => {} },
     billing: null,
     ads: null,
     ...services,

@@ -1,7 +1,8 @@
 import type { Server } from '@midwatch/core';
 import { useMayOpenServer, useServers } from '@midwatch/state';
 import { ChoiceRow, Group, Icon, Row, Sheet, Text, Touchable, View } from '@midwatch/ui';
-import { router } from 'expo-router';
+import { router, useNavigation, useRoute } from 'expo-router';
+import { StackActions } from 'expo-router/react-navigation';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
 import { routes } from '../../common';
@@ -12,12 +13,19 @@ import type { TabName } from '../tabs';
 /** The server's name, which opens a sheet of all servers. A switch stays on the same tab. */
 export function ServerSwitcher({ current, tab }: { current: Server; tab: TabName }): ReactNode {
   const servers = useServers();
+  const navigation = useNavigation();
+  const layoutRoute = useRoute();
   const [open, setOpen] = useState(false);
 
   function choose(server: Server, mayOpen: boolean): void {
     setOpen(false);
     if (!mayOpen) router.push(routes.upgrade('lapsed'));
-    else if (server.id !== current.id) router.replace(routes[tab](server.id));
+    else if (server.id !== current.id) {
+      // The router takes two servers' links for one route, and would only change the tab.
+      const serverId = server.id;
+      const params = { serverId, screen: '(tabs)', params: { serverId, screen: tab } };
+      navigation.dispatch(StackActions.replace(layoutRoute.name, params));
+    }
   }
 
   function edit(): void {

@@ -19,7 +19,14 @@ export function ServerTabs(): ReactNode {
         tabBarActiveTintColor: palette.accent,
         tabBarInactiveTintColor: palette.secondary,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontFamily: FONT_FAMILIES.regular, fontWeight: 'normal', fontSize: 11 },
+        tabBarLabelStyle: {
+          fontFamily: FONT_FAMILIES.regular,
+          fontWeight: 'normal',
+          fontSize: 11,
+          // Takes back the tab's padding, which would cut "Databases" on a small phone.
+          marginHorizontal: -5,
+          maxWidth: 80,
+        },
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}
     >
