@@ -53,14 +53,14 @@ function serviceReasons({ services, api, reachable }: Snapshot, kind: ServerKind
   );
 }
 
-function queueReasons({ queues, queuesReadAt }: Snapshot): Reason[] {
+function queueReasons({ queues, queuesReadAt }: Snapshot, servicesDown: boolean): Reason[] {
   const backlogs = queues
     .filter((depth) => depth.state === 'read')
     .filter(({ size }) => size >= BACKLOG_LIMIT)
     .sort((a, b) => b.size - a.size)
     .map(({ name, size }): Reason => ({ type: 'backlog', queue: name, size }));
   if (queues.some(({ state }) => state === 'failed')) {
-    return [...backlogs, { type: 'queuesUnreadable' }];
+    return servicesDown ? backlogs : [...backlogs, { type: 'queuesUnreadable' }];
   }
   if (queuesReadAt === null) return [...backlogs, { type: 'notChecked' }];
   return queues.some(({ state }) => state === 'read') ? backlogs : [{ type: 'queuesNotReported' }];
@@ -84,7 +84,8 @@ export function reasonsOf(snapshot: Snapshot, kind: ServerKind, now: number): Re
 
   const drift = clockDrift(snapshot);
   if (drift?.excessive) reasons.push({ type: 'drift', drift });
-  if (kind === 'selfHosted') reasons.push(...queueReasons(snapshot));
+  const servicesDown = reasons.some((reason) => 'service' in reason);
+  if (kind === 'selfHosted') reasons.push(...queueReasons(snapshot, servicesDown));
   if (!snapshot.slowChecksTried) reasons.push({ type: 'notChecked' });
   return reasons;
 }

@@ -32,10 +32,10 @@ export function describeReason(reason: Exclude<Reason, { type: 'backlog' }>): Re
         detail: describeFailure(reason.failure).detail,
       };
     case 'certificate': {
-      const { state, daysLeft, expiresAt } = reason.countdown;
-      return state === 'expired'
-        ? { title: reasonText('lastDay', { time: formatDateTime(expiresAt) }) }
-        : { title: reasonText('expiring', { count: daysLeft }) };
+      const { daysLeft, expiresAt } = reason.countdown;
+      if (daysLeft > 0) return { title: reasonText('expiring', { count: daysLeft }) };
+      const time = formatDateTime(expiresAt);
+      return { title: reasonText(daysLeft === 0 ? 'lastDay' : 'ended', { time }) };
     }
     case 'drift': {
       const { seconds, against } = reason.drift;

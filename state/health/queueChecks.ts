@@ -74,6 +74,10 @@ async function askUntilOneHangs(
   return depths.map(blameTimeout);
 }
 
+function holdsJobs(depth: QueueDepth): boolean {
+  return depth.state === 'read' && depth.size > 0;
+}
+
 /** Shows bad news as it arrives. Null if the read was cut short, which says nothing of the queues. */
 async function readDepths(
   runtime: Runtime,
@@ -84,6 +88,8 @@ async function readDepths(
     !options.signal?.aborted && findServer(runtime, server.id) !== undefined;
   let rateLimited = false;
   const onDepth = (depth: QueueDepth): void => {
+    // A rate needs the exact time of each sample. Empty queues have none, and are recorded together.
+    if (holdsJobs(depth) && isWanted()) recordQueueDepths(runtime, server, [depth]);
     if (depth.state === 'failed' && depth.failure.kind === 'rateLimited') {
       rateLimited = true;
       for (const project of projectsBeside(runtime, server)) {
@@ -96,7 +102,11 @@ async function readDepths(
 
   const depths = await askUntilOneHangs(clientFor(runtime, server), { ...options, onDepth });
   if (rateLimited || !isWanted()) return null;
-  recordQueueDepths(runtime, server, depths);
+  recordQueueDepths(
+    runtime,
+    server,
+    depths.filter((depth) => !holdsJobs(depth)),
+  );
   return depths;
 }
 

@@ -13,7 +13,7 @@ export function CheckedLine({ server, lead }: { server: Server; lead: string | n
   const now = useNow(5 * SECOND);
   const checked = checkedAt !== null && t('checked', { ago: formatAgo(checkedAt, now) });
   return (
-    <Text variant="caption" fontVariant={['tabular-nums']} flexShrink={1}>
+    <Text variant="caption" flexShrink={1}>
       {[lead, checked].filter(Boolean).join(SEPARATOR)}
       {stale && SEPARATOR}
       {stale && (

@@ -37,8 +37,9 @@ export function VerdictLines({ server, withAdvice }: VerdictLinesProps): ReactNo
   return (
     <>
       {reasons.filter((reason) => statusOfReason(reason) === 'down').map(line)}
-      <QueueLines server={server} />
+      <QueueLines server={server} only="backlogs" />
       {reasons.filter((reason) => statusOfReason(reason) !== 'down').map(line)}
+      <QueueLines server={server} only="notes" />
       <RunNotes server={server} />
     </>
   );

@@ -21,7 +21,7 @@ export const ServerCard = memo(function ServerCard({ server }: { server: Server 
         }
       >
         <Cell gap="xs">
-          <View>
+          <View paddingBottom={2}>
             <View flexDirection="row" alignItems="flex-start" gap="sm">
               <Text variant="headline" flex={1} numberOfLines={2}>
                 {server.name}

@@ -1,7 +1,7 @@
 import { useServers } from '@midwatch/state';
 import { Screen } from '@midwatch/ui';
 import type { ReactNode } from 'react';
-import { AdSlot } from '../../ads';
+import { AdSlot, AdSlotSpacer } from '../../ads';
 import { EmptyFleet } from '../components/EmptyFleet';
 import { FleetHeader } from '../components/FleetHeader';
 import { FleetViews } from '../components/FleetViews';
@@ -14,6 +14,7 @@ export function HomeScreen(): ReactNode {
     <Screen>
       <FleetHeader />
       {hasServers ? <FleetViews /> : <EmptyFleet />}
+      {!hasServers && <AdSlotSpacer />}
       <AdSlot />
     </Screen>
   );
