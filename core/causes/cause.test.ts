@@ -31,6 +31,9 @@ test.each([
   "PHP Fatal error:  Uncaught Exception: no stock in /app/main.php:«3|9»\nStack trace:\n#0 /app/main.php(«7|12»): sell('«hat|cap»')\n#1 {main}",
   "Unhandled exception. System.FormatException: The input string '«a|b»' was not in a correct format.\n   at Shop.Read(String s) in /app/Shop.cs:line «3|14»",
   '/app/main.rb:«3|8»:in `bill\': undefined method `total\' for {:name=>"«Ana|Bo»"}:Hash (NoMethodError)',
+  traceback('read', "ValueError: '«two|n/a»' is not a valid Colour"),
+  traceback('read', "ValueError: time data '«two|n/a»' does not match format '%Y'"),
+  'java.lang.IllegalArgumentException: Invalid UUID string: «two|n/a»',
   'row 1 is invalid«|\nrow 2 is invalid\nrow 9 is invalid»',
   '{"level":50,"time":«1799347869326|1799347870001»,"reqId":"«abc|xyz»","msg":"charge failed"}',
 ])('one cause: %j', (text) => {
@@ -56,6 +59,7 @@ test.each([
   'panic: runtime error: invalid memory address\n\ngoroutine 1 [running]:\nmain.(*Shop).«Pay|Refund»(0x0)\n\t/app/main.go:3 +0x26',
   "/app/main.rb:3:in `fetch': key not found: :«total|email» (KeyError)",
   'PDOException: SQLSTATE[«23000|42S02»]',
+  '  + Exception Group Traceback (most recent call last):\n  |   File "/a.py", line 1, in a\n  | ExceptionGroup: x (1 sub-exception)\n  +-+---------------- 1 ----------------\n    | «ValueError|KeyError»: 1',
   'Process exited with code «1|137»',
   'run failed\n«the disk is full|no such customer»',
 ])('two causes: %j', (text) => {
@@ -72,6 +76,7 @@ test.each([
     'java.lang.RuntimeException: failed\n\tat A.b(A.java:1)\nCaused by: java.io.IOException: full',
     'java.io.IOException: full',
   ],
+  ["/a.js:2\nthrow 'no ' + what\n^\nno stock\n\nNode.js v20", 'no stock'],
   ['Unhandled exception:\nBad state: none\n#0      a (file:///a.dart:1:1)', 'Bad state: none'],
   ["/a.rb:1:in `/': divided by 0 (ZeroDivisionError)", 'ZeroDivisionError: divided by 0'],
   ['starting\n2027-01-07 03:00:00 could not reach the bank\nbye', 'could not reach the bank'],

@@ -1,4 +1,5 @@
 import { withoutColour } from '../masking/colour';
+import { anyOf, pattern } from '../masking/scan';
 import { frameOf } from './frames';
 
 /** Runtimes put the cause at the start or at the end, so the middle of a long output is skipped. */
@@ -15,17 +16,28 @@ export interface Line {
 }
 
 const LOG_PREFIX =
-  /^(?:\[?\d{4}[-/]\d\d[-/]\d\d[T ][\d:.,]+(?:Z|[+-][\d:]+| UTC)?\]?:? *(?:- )?)?(?:Exception in thread "[^"]*" |Unhandled exception\. |error: (?=Uncaught)|PHP (?=\w+ error))?/;
+  /^(?:\[?\d{4}[-/]\d\d[-/]\d\d[T ][\d:.,]+(?:Z|[+-][\d:]+| UTC)?\]?:? *(?:- )?)?(?:\| |Exception in thread "[^"]*" |Unhandled exception\. |error: (?=Uncaught)|PHP (?=\w+ error))?/;
 const CAUSE_PREFIX = /^(?:Caused by:?|\[?cause\]?:|--->) +/;
 /** Ruby puts the top frame, the message and the class on one line. */
 const RUBY_ERROR = /^(\S+:\d+:in [`'][^']*'): (.*?)(?: \(([A-Z][\w:]*)\))?$/;
 
+/** What runtimes print round every error alike. */
+const NOISE = {
+  punctuation: /[\s^~{}()[\],|+-]*$/,
+  python: /Traceback \(|During handling of|The above exception|\+ Exception Group|\+[+-]{8}/,
+  go: /goroutine \d|\S+\.go:\d+|\[signal |exit status \d+$/,
+  javaScript: /Node\.js v|Bun v|\d+ \||\S+\.[cm]?[jt]s:\d+$|\(node:\d+\)|\(Use `node/,
+  jvm: /\.\.\. \d+ /,
+  dart: /Unhandled exception:$|<asynchronous/,
+  php: /Stack trace:|thrown in /,
+  appwrite: /\[WARNING\] \w+ truncated/,
+};
+/** A line of source or input, known by the carets under it. */
+const QUOTED_SOURCE = /^.*\r?\n(?=[ \t~]*\^[\^~]*\r?$)/gm;
+
 /** The first row that matches a trimmed line gives its role. */
 const ROLES: [RegExp, LineRole][] = [
-  [
-    /^(?:[\s^~{}()[\],|+-]*$|Traceback \(|During handling of|The above exception|Stack trace:|Unhandled exception:$|goroutine \d|\S+\.go:\d+|\[signal |exit status \d+$|\.\.\. \d+ |Node\.js v|Bun v|\d+ \||<asynchronous|thrown in |\(node:\d+\)|\(Use `node|\[WARNING\] \w+ truncated)/,
-    'noise',
-  ],
+  [pattern()`^${anyOf(Object.values(NOISE))}`, 'noise'],
   [CAUSE_PREFIX, 'cause'],
   [/^"?(?:code|type|status|statusCode|reason|message|Error Code)"?: /, 'detail'],
   [
@@ -36,6 +48,7 @@ const ROLES: [RegExp, LineRole][] = [
 
 export function readLines(errors: string): Line[] {
   return withoutColour(bothEnds(errors.trim()))
+    .replace(QUOTED_SOURCE, '')
     .split(/\r?\n/)
     .flatMap((line) => readLine(line.slice(0, LONGEST_LINE).trimEnd()));
 }

@@ -17,18 +17,20 @@ const VARYING: [RegExp, string][] = [
   [/ for [[{"].*:(?=[A-Z]\w*)/g, ' for '],
   [/\)=\([^)]*\)/g, ')'],
   [/Unexpected token .*(?= is not valid JSON| in JSON)/g, 'Unexpected token'],
+  [/([Ii]nvalid [\w ]{0,24}(?:string|value|input): ).*/g, `$1${BLANK}`],
 ];
 
 const QUOTED = /(?<!\w)(?:"[^"]*"|'[^']*'|`[^`']*[`'])(?!\w)/g;
 /** Quotes after these words hold data. Elsewhere they hold a name from the code. */
 const BEFORE_DATA = pattern('i')`(?:(?<!val)id|\b${anyWord(`
-  value input string literal entry parsing parse convert got received given user username customer
+  data text value input string literal entry parsing parse convert got received given user username customer
   account order invoice product item sku coupon slug title email document row date number
 `)}) $`;
 const BEFORE_NAME = pattern('i')`${anyWord(`
   error exception attribute argument arguments column field key property variable module scope
   found schema message msg err reason type code status level
 `)}"? ?[:=] ?$`;
+const AFTER_DATA = /^ (?:is not (?:a valid|in list)|does not (?:match|appear)|could not be parsed)/;
 const AFTER_LABEL = /[:=]>? ?$/;
 
 /** Numbers that name a fault instead of measuring it: an HTTP status, an errno, an SQL state. */
@@ -47,7 +49,9 @@ const RUN_OF_BLANKS =
 export function templateOf(message: string): string {
   return VARYING.reduce((text, [search, blank]) => text.replace(search, blank), message)
     .replace(QUOTED, (quoted, index: number, text: string) =>
-      holdsData(text.slice(Math.max(0, index - 24), index)) ? BLANK : quoted,
+      holdsData(text.slice(0, index).slice(-24), text.slice(index + quoted.length))
+        ? BLANK
+        : quoted,
     )
     .replace(CODE_OR_WORD, (word, code?: string) =>
       !code && (/\d/.test(word) || looksRandom(word)) ? BLANK : word,
@@ -57,6 +61,7 @@ export function templateOf(message: string): string {
     .replace(/\s+/g, ' ');
 }
 
-function holdsData(before: string): boolean {
+function holdsData(before: string, after: string): boolean {
+  if (AFTER_DATA.test(after)) return true;
   return AFTER_LABEL.test(before) ? !BEFORE_NAME.test(before) : BEFORE_DATA.test(before);
 }

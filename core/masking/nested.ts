@@ -3,8 +3,9 @@ import { type Enclosed, endOf, lineEnd, matchFrom, skip, type Span } from './sca
 
 const OPENERS = '{[(<';
 const CLOSERS = '}])>';
-/** A quote within a word is an apostrophe. A line at the margin is no part of a structure. */
-const STRUCTURE_MARK = /[{[(<}\])>]|[\w=-]['>](?=[\w ])|\\{0,15}["'`]|\r?\n(?![\s}\])"'])/g;
+/** A quote within a word is an apostrophe. A fresh line at the margin ends a cut structure. */
+const STRUCTURE_MARK =
+  /[{[(<}\])>]|[\w=-]['>](?=[\w ])|\\{0,15}["'`]|(?<![,{[\r])\r?\n(?![\s}\])"'])/g;
 
 /** What stands inside the bracket that opens at `index`, however deep it goes. */
 export function readBracketed(text: string, index: number): Enclosed | null {

@@ -11,8 +11,10 @@ const END_OF_CONTAINER = /,\w{1,40}:|\\{1,8}[rn]|[ /]?["'`)\]}>\\]{1,12}(?:[\s,;
 const NAME = /[A-Za-z_$][\w.-]{0,40}/;
 const LABEL = pattern()`["'\\:@]{0,9}${NAME}(?:[ %[]\w{1,20}){0,2}["'\\\]]{0,9}`;
 const SPACED_FIELD = pattern()`[ \t]@?${NAME}=[^=\s]| [|│]| \[${NAME}\] =>`;
+const LISTED_FIELD = pattern()`(?:[,;] |,(?=["'\\]))${LABEL} ?[:=]`;
 const NEXT_FIELD = anyOf([
-  pattern()`(?:[,;] |,(?=["'\\]))${LABEL} ?[:=]|[,;&|]${LABEL}=`,
+  LISTED_FIELD,
+  pattern()`[,;&|]${LABEL}=`,
   SPACED_FIELD,
   // Go prints its fields with nothing but a space between them.
   pattern()` ${NAME}:[^\s/]`,
@@ -28,8 +30,9 @@ const AFTER_PARAMETERS = anyOf([
 
 const ENDS = {
   query: /[\s&"<>]|\\{1,15}["'rnu]|[')\]},]{1,8}(?:\s|$)/g,
-  encodedQuery: /[\s&"'<>\\]|%26/g,
-  variable: anyOf([LINE_BREAK, SPACED_FIELD, BLANK], 'g'),
+  encodedQuery: /[\s&"'<>\\]|%(?:25)?26/g,
+  variable: anyOf([LINE_BREAK, / [A-Z_]{1,40}=/, BLANK], 'g'),
+  header: anyOf([LINE_BREAK, LISTED_FIELD, SPACED_FIELD, BLANK], 'g'),
   line: anyOf([LINE_BREAK, NEXT_FIELD, BLANK], 'g'),
   inline: anyOf([LINE_BREAK, END_OF_CONTAINER, NEXT_FIELD, BLANK], 'g'),
   parameterLine: anyOf([LINE_BREAK], 'g'),
@@ -37,18 +40,22 @@ const ENDS = {
   cookiesInMap: anyOf([AFTER_PARAMETERS, pattern()`, ${NAME}=`], 'g'),
 };
 
+const MAY_BE_PHRASE = /pass|pwd|secret/i;
 const SCHEME_WITH_PARAMETERS = /(?!bearer|basic)[a-z][\w-]{0,30} (?=\w{1,30}=[^=\s,])/iy;
 
 /** Where a value that has no quotes round it ends. `from` is an index inside it. */
 export function unquotedEnd(text: string, from: number, field: Field): number {
   const parameters = /authori/i.test(field.name) ? skip(SCHEME_WITH_PARAMETERS, text, from) : from;
   const ends = endsFor(field, parameters > from);
-  const start = parameters > from ? parameters : skip(AUTH_SCHEME, text, from);
+  const scheme = MAY_BE_PHRASE.test(field.name) ? from : skip(AUTH_SCHEME, text, from);
+  const start = parameters > from ? parameters : scheme;
   let isFirstWord = true;
   for (let end = matchFrom(ends, text, start); end; end = matchFrom(ends, text, endOf(end))) {
     if (end[0].startsWith('=')) continue;
     if (ends === ENDS.query || (end[0] !== ' ' && end[0] !== '\t')) return end.index;
-    if (isFirstWord && isOneWord(text, start, end.index, field)) return end.index;
+    if (isFirstWord && (start > from || isOneWord(text, start, end.index, field))) {
+      return /[,;]/.test(text.charAt(end.index - 1)) ? end.index - 1 : end.index;
+    }
     isFirstWord = false;
   }
   return text.length;
@@ -64,15 +71,18 @@ function endsFor(field: Field, hasParameters: boolean): RegExp {
     return isAssigned && !hasParameters ? ENDS.cookiesInMap : ENDS.parameters;
   }
   if (place !== 'line' || field.link.includes(',')) return ENDS.inline;
-  return isAssigned && !/[a-z]/.test(field.name) ? ENDS.variable : ENDS.line;
+  if (!isAssigned) return ENDS.header;
+  return /^[A-Z\d_]*(?:PASS|SECRET)[A-Z\d_]*$/.test(field.name) ? ENDS.variable : ENDS.line;
 }
 
 /** A password may be a phrase, so a space ends it only where the sentence plainly goes on. */
 function isOneWord(text: string, start: number, blank: number, field: Field): boolean {
   if (field.name.startsWith('-') || !/[:=,]/.test(field.link)) return true;
-  const rest = text.slice(blank + 1, blank + 24);
-  const goesOn = startsWithCommonWord(rest) || /^(?:[^\w\s]|\d{3}\b|\w+ -)/.test(rest);
-  const mayBePhrase = /pass|pwd|secret|authori/i.test(field.name);
   if (field.link === '=' && placeOf(field) === 'prose') return true;
-  return looksRandom(text.slice(start, blank)) && (goesOn || !mayBePhrase);
+  const rest = text.slice(blank + 1, blank + 24);
+  const goesOn = startsWithCommonWord(rest) || /^(?:[^\w\s]|\d{3}\b|\w+(?: -|=))/.test(rest);
+  const isRandom = looksRandom(text.slice(start, blank));
+  // The first word after `Authorization` may be a scheme that is not known here.
+  const needsBoth = MAY_BE_PHRASE.test(field.name) || /authori/i.test(field.name);
+  return needsBoth ? isRandom && goesOn : isRandom || goesOn;
 }

@@ -1,0 +1,64 @@
+import type { Field } from './field';
+import { content, isSentence, peekAt } from './harmless';
+import { kindOfName } from './names';
+import { readElement, readIndented } from './nested';
+import { lookBack, matchFrom, type Span } from './scan';
+import { readValue } from './values';
+import { looksRandom, startsWithCommonWord } from './words';
+
+/** Gives the secret that starts at `index`, or null if there is none. */
+export type Reader = (text: string, index: number, field: Field) => Span | null;
+
+/** Where the form alone proves little, the name must be sure and the value must look the part. */
+export const readIfRandom: Reader = (text, index, field) =>
+  field.kind === 'secret' ? readValue(text, index, { ...field, kind: 'possible' }) : null;
+
+const HEADER_OR_FIELD = /^(?:x|content|accept|user|cache|if|access)(?:[_-]|name$|id$)/i;
+
+/** `['password', 'email']` lists two names, and `['password', 'hunter']` gives one its value. */
+export const readUnlessName: Reader = (text, index, field) => {
+  const word = /^[A-Za-z_-]+(?=["'\\)\]])/.exec(content(peekAt(text, index)))?.[0];
+  const isName =
+    word && (startsWithCommonWord(word) || HEADER_OR_FIELD.test(word) || kindOfName(word));
+  return isName && !looksRandom(word) ? null : readValue(text, index, field);
+};
+
+export const readUnlessSentence: Reader = (text, index, field) =>
+  isSentence(peekAt(text, index)) ? null : readValue(text, index, field);
+
+export const readBlock: Reader = (text, index, { kind, lead }) =>
+  kind === 'secret' || kind === 'likely'
+    ? readIndented(text, index, lead.replace(':', '').length)
+    : null;
+
+export const readFolded: Reader = (text, index, field) => {
+  const value = readValue(text, index, field);
+  if (!value) return null;
+  const rest = readIndented(text, value.end + Number(text[value.end] === ';'), field.lead.length);
+  return { start: value.start, end: (rest ?? value).end };
+};
+
+const VALUE_THEN_NAME =
+  /(?<=value["']?: ?(["'][^\n]{1,1024}?["'],\s{0,80}["']?(?:name|key)["']?: ?["'][\w.-]{1,80}["']))/y;
+
+export const readBackwards: Reader = (text, index, field) => {
+  const { length } = lookBack(VALUE_THEN_NAME, text, index);
+  const value = length > 0 ? readValue(text, index - length, field) : null;
+  // With a brace between them, the value is another object's.
+  return value && !text.slice(value.end, index).includes('{') ? value : null;
+};
+
+function holdsSecret(text: string, index: number, { kind }: Field): boolean {
+  return kind === 'secret' || (kind !== 'generic' && looksRandom(peekAt(text, index)));
+}
+
+export const readXml: Reader = (text, index, field) =>
+  holdsSecret(text, index, field) ? readElement(text, index) : null;
+
+/** Reads up to where the global pattern `end` next matches. */
+export function readUntil(end: RegExp): Reader {
+  return (text, start, field) =>
+    holdsSecret(text, start, field)
+      ? { start, end: matchFrom(end, text, start)?.index ?? text.length }
+      : null;
+}
