@@ -1,4 +1,4 @@
-import { type Failure, failureOf, type ServerError } from '@midwatch/core';
+import { compareVersions, type Failure, failureOf, ServerError } from '@midwatch/core';
 import { z } from 'zod';
 import type { CallOptions, ScopeFinding, ServerReader } from '../ServerClient';
 import { bodyOf, isRefusal } from './answers';
@@ -6,6 +6,7 @@ import type { Api } from './api';
 import { dialectOf } from './dialect';
 import { healthBody } from './health';
 import { type ApiRequest, where } from './requests';
+import { versionOf } from './version';
 
 /** Scopes are checked before anything is looked up, so asking for this downloads nothing. */
 const UNUSED_ID = 'midwatch-scope-probe';
@@ -88,4 +89,23 @@ async function findScopes(api: Api, probes: Probe[], options?: CallOptions): Pro
     .map(({ scope, failure }) => failure.scope ?? scope);
   if (scopes.length > 0) return { state: 'missing', scopes };
   return failed[0] ? { state: 'unknown', failure: failed[0].failure } : { state: 'granted' };
+}
+
+/**
+ * 1.5 takes a revoked key for a guest and answers with only the public documents and files, which
+ * would pass for all of them. There, `read` counts only if the key is still known.
+ */
+export async function unlessGuest<Result>(
+  api: Api,
+  read: Promise<Result>,
+  options?: CallOptions,
+): Promise<Result> {
+  async function keyFailure(): Promise<Failure | undefined> {
+    if (compareVersions(await versionOf(api, options), '1.6.0') >= 0) return undefined;
+    return (await api.ask(HEALTH.request, options)).failure;
+  }
+  const [, check] = await Promise.allSettled([read, keyFailure()]);
+  if (check.status === 'fulfilled' && check.value?.kind === 'keyRejected')
+    throw new ServerError(check.value);
+  return read;
 }

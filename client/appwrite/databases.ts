@@ -1,5 +1,6 @@
 import { type Condition, ServerError } from '@midwatch/core';
 import type { ServerReader } from '../ServerClient';
+import { unlessGuest } from './access';
 import type { Api } from './api';
 import { collection, database, storedDocument } from './databaseSchemas';
 import { dialectOf } from './dialect';
@@ -63,7 +64,7 @@ export function databaseCalls(api: Api): DatabaseCalls {
         queries: [...conditions.map(toQuery), ...order],
         byOffset: sort && !CURSOR_SAFE_SORTS.includes(sort.field),
       };
-      return readPage(api, request, documentList, options);
+      return unlessGuest(api, readPage(api, request, documentList, options), options);
     },
 
     async getDocument(path, { relations = [], ...options } = {}) {
@@ -74,7 +75,7 @@ export function databaseCalls(api: Api): DatabaseCalls {
         path: [...documentsPath(path), path.documentId],
         queries: isTablesDb && relations.length > 0 ? [selection] : [],
       };
-      return api.read(request, storedDocument, options);
+      return unlessGuest(api, api.read(request, storedDocument, options), options);
     },
   };
 }

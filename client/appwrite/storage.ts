@@ -1,6 +1,7 @@
 import type { Bucket, StoredFile } from '@midwatch/core';
 import { z } from 'zod';
 import type { ServerReader } from '../ServerClient';
+import { unlessGuest } from './access';
 import type { Api } from './api';
 import { listOf, readPage } from './paging';
 import { orderBy } from './requests';
@@ -37,7 +38,8 @@ export function storageCalls(api: Api): Pick<ServerReader, 'listBuckets' | 'list
 
     listFiles(bucketId, options) {
       const path = ['storage', 'buckets', bucketId, 'files'];
-      return readPage(api, { path, queries: [orderBy('$createdAt', 'desc')] }, fileList, options);
+      const queries = [orderBy('$createdAt', 'desc')];
+      return unlessGuest(api, readPage(api, { path, queries }, fileList, options), options);
     },
   };
 }

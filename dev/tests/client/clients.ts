@@ -34,7 +34,8 @@ export function replaying(version, name, claimed = version) {
   const client = clientOver(async (url, init) => {
     const { pathname, searchParams } = new URL(url);
     if (pathname.endsWith('/version')) return recordedResponse(claimed, 'health/version no key');
-    sent.push({ ...init, pathname, queries: searchParams.getAll('queries[]') });
+    const checksKey = pathname === '/v1/health';
+    if (!checksKey) sent.push({ ...init, pathname, queries: searchParams.getAll('queries[]') });
     return recordedResponse(version, name);
   });
   return { client, sent, recorded: recordedExchange(version, name) };

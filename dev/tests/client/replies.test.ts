@@ -1,6 +1,7 @@
 import { inspect } from 'node:util';
 import { MASK, MAX_JSON_DEPTH } from '@midwatch/core';
-import { scopesWithout, TEST_KEY } from '../../server';
+import { createDatabases, makeBucket, scopesWithout, TEST_KEY } from '../../server';
+import { recordedShop } from '../databases/recordedShop';
 import { ALWAYS, answered, clientOver, failureFrom, kindFrom, onStandIn } from './clients';
 
 const DOCUMENT = { databaseId: 'shop', collectionId: 'items', documentId: 'i1' };
@@ -118,6 +119,18 @@ describe('the key', () => {
     );
     expect(errors[0].failure.message).toContain(MASK);
     expect(inspect(errors, { depth: null, showHidden: true })).not.toContain(key.slice(0, 8));
+  });
+
+  it('once revoked gives no empty list on 1.5, which answers it as a guest', async () => {
+    const databases = createDatabases([recordedShop({ items: [{ $id: 'i1', title: 'Private' }] })]);
+    const project = { keys: {}, databases, buckets: [makeBucket('uploads')] };
+    const { client } = onStandIn({ version: '1.5.11', project });
+    const reads = [
+      client.listDocuments(DOCUMENT),
+      client.getDocument(DOCUMENT),
+      client.listFiles('uploads'),
+    ];
+    expect(await Promise.all(reads.map(kindFrom))).toEqual(Array(3).fill('keyRejected'));
   });
 
   it('is proved by the databases where health is refused, with or without that scope', async () => {
