@@ -11,6 +11,9 @@ const INK: Record<OutlineLine['kind'], ColorName> = {
   container: 'text',
 };
 
+/** A line height in whole points leaves no seam between the rows of a list. */
+const CODE = { variant: 'mono', lineHeight: '19px', flexShrink: 1 } as const;
+
 const MARGIN = 14;
 /** Past this the lines would be all indent on a small phone. */
 const DEEPEST_INDENT = 8;
@@ -34,17 +37,17 @@ export function JsonLine({ line, among, onToggle }: JsonLineProps): ReactNode {
       paddingRight={MARGIN}
       paddingVertical={name === null ? 0 : 7}
     >
-      <Text
-        variant="mono"
-        flex={1}
-        numberOfLines={folds ? 2 : undefined}
-        userSelect={folds ? 'none' : 'text'}
-      >
-        {name !== null && `${name}: `}
-        <Text variant="mono" color={INK[kind]}>
+      <View flex={1} flexDirection="row" flexWrap="wrap">
+        {name !== null && <Text {...CODE}>{`${name}: `}</Text>}
+        <Text
+          {...CODE}
+          color={INK[kind]}
+          numberOfLines={folds ? 2 : undefined}
+          userSelect={folds ? 'none' : 'text'}
+        >
           {text}
         </Text>
-      </Text>
+      </View>
       {folds && <Icon glyph={unfolded ? ChevronUp : ChevronDown} size={16} />}
     </View>
   );
