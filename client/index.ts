@@ -1,3 +1,4 @@
 export { createAppwriteClients } from './appwrite/createAppwriteClients';
-export { DEADLINE_MS, type Fetch, MAX_REPLY_BYTES } from './http/transport';
+export { type Fetch, MAX_REPLY_BYTES } from './http/fetchAdapter';
+export { DEADLINE_MS } from './http/transport';
 export type * from './ServerClient';

@@ -1,4 +1,5 @@
-import { createTransport, type Fetch } from '../http/transport';
+import type { Fetch } from '../http/fetchAdapter';
+import { createTransport } from '../http/transport';
 import type { MakeClient } from '../ServerClient';
 import { accessCalls } from './access';
 import { createApi } from './api';

@@ -1,13 +1,9 @@
 import { type FailureKind, SECOND, ServerError } from '@midwatch/core';
-import { AxiosError, create as createAxios } from 'axios';
+import { Axios } from 'axios';
+import { type Fetch, fetchAdapter } from './fetchAdapter';
 import { networkFailureKind } from './networkFailure';
 
-export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
-
 export const DEADLINE_MS = 10 * SECOND;
-
-/** Above a full page of the largest runs that Appwrite stores. */
-export const MAX_REPLY_BYTES = 64 * 1024 * 1024;
 
 export interface HttpRequest {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
@@ -29,20 +25,8 @@ export interface HttpReply {
 export type Transport = (request: HttpRequest) => Promise<HttpReply>;
 
 export function createTransport(fetch: Fetch): Transport {
-  const axios = createAxios({
-    adapter: 'fetch',
-    responseType: 'text',
-    // Both would pass the body through JSON.parse, which rounds 64-bit integers.
-    transformRequest: [],
-    transformResponse: [],
-    validateStatus: null,
-    env: {
-      // React Native's Request drops the options that keep cookies and redirects off.
-      Request: null as never,
-      fetch: (url, { hangUp, ...init }: RequestInit & { hangUp?: AbortSignal } = {}) =>
-        fetch(String(url), { ...init, signal: hangUp, redirect: 'manual', credentials: 'omit' }),
-    },
-  });
+  // Without axios's defaults, which pass a body through JSON.parse and round 64-bit integers.
+  const axios = new Axios({ adapter: fetchAdapter(fetch) });
 
   return ({ method, url, headers, body, signal }) =>
     new Promise((resolve, reject) => {
@@ -51,7 +35,7 @@ export function createTransport(fetch: Fetch): Transport {
         clearTimeout(deadline);
         signal?.removeEventListener('abort', cancel);
       };
-      // An axios error holds the request's headers, key included, so only a kind goes further.
+      // A thrown error may hold the request's headers, key included, so only a kind goes further.
       const fail = (kind: FailureKind): void => {
         finish();
         reject(new ServerError({ kind }));
@@ -66,12 +50,9 @@ export function createTransport(fetch: Fetch): Transport {
         .request<string>({
           method,
           url,
-          headers: { ...headers, 'Cache-Control': 'no-store' },
+          headers: { ...headers, Accept: 'application/json', 'Cache-Control': 'no-store' },
           data: body,
-          // The cap rebuilds the Response around a stream, which a write's 204 does not allow.
-          maxContentLength: method === 'DELETE' ? -1 : MAX_REPLY_BYTES,
-          // Axios lets go of its own `signal` on refusing a reply, leaving the download running.
-          fetchOptions: { hangUp: connection.signal },
+          signal: connection.signal,
         })
         .then(
           (response) => {
@@ -83,11 +64,9 @@ export function createTransport(fetch: Fetch): Transport {
               roundTripMs: Math.round(performance.now() - leftAt),
             });
           },
-          (error: AxiosError) =>
+          (error) =>
             fail(
-              error.code === AxiosError.ERR_BAD_RESPONSE
-                ? 'tooLarge'
-                : networkFailureKind(error, url),
+              error instanceof ServerError ? error.failure.kind : networkFailureKind(error, url),
             ),
         );
     });

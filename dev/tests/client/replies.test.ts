@@ -68,6 +68,19 @@ describe('something else answering', () => {
   });
 });
 
+it('reads a reply whose characters are split between chunks', async () => {
+  const bytes = Buffer.from('{"total":1,"buckets":[{"$id":"b1","name":"写真 😀"}]}');
+  const body = ReadableStream.from([...bytes].map((byte) => Uint8Array.of(byte)));
+  const { items } = await clientOver(async () => new Response(body)).listBuckets();
+  expect(items).toMatchObject([{ name: '写真 😀' }]);
+});
+
+it('cancels at once, even over a fetch that ignores its signal', async () => {
+  const caller = new AbortController();
+  const client = clientOver(() => new Promise(() => caller.abort()));
+  expect(await kindFrom(client.ping({ signal: caller.signal }))).toBe('cancelled');
+});
+
 describe('a failed connection', () => {
   const nodeError = (code, message) =>
     new TypeError('fetch failed', { cause: Object.assign(new Error(message), { code }) });
