@@ -4,6 +4,7 @@ import {
   failureOf,
   isUnsettled,
   type JsonObject,
+  relationKeys,
   type Server,
   settleWrites,
   type StoredDocument,
@@ -40,10 +41,7 @@ export function readTarget(
   server: Server,
   { path, collection }: WriteTarget,
 ): Promise<StoredDocument> {
-  const relations = collection.fields.flatMap(({ key, relation, available }) =>
-    relation && available ? key : [],
-  );
-  return clientFor(runtime, server).getDocument(path, { relations });
+  return clientFor(runtime, server).getDocument(path, { relations: relationKeys(collection) });
 }
 
 function nullIfGone(error: unknown): null {

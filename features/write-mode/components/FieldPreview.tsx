@@ -1,7 +1,6 @@
-import type { JsonObject } from '@midwatch/core';
+import { type JsonObject, summariseJson } from '@midwatch/core';
 import { Cell, Text } from '@midwatch/ui';
 import type { ReactNode } from 'react';
-import { excerpt } from '../excerpt';
 
 const PREVIEWED_FIELDS = 3;
 
@@ -13,7 +12,7 @@ export function FieldPreview({ data }: { data: JsonObject }): ReactNode {
     <Cell>
       {fields.map(([key, value]) => (
         <Text key={key} variant="mono" numberOfLines={2}>
-          {`${key}: ${excerpt(value)}`}
+          {`${key}: ${summariseJson(value)}`}
         </Text>
       ))}
     </Cell>
