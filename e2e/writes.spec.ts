@@ -5,8 +5,12 @@ import { button, expect, expectAccessible, openApp, shown, test } from './suppor
 const DOCUMENT = '/server/s1/document?databaseId=shop&collectionId=items&documentId=i1';
 
 function shop() {
-  const items = [{ $id: 'i1', title: 'Pie', qty: 9223372036854775807n, $permissions: ['read("any")'] }];
-  const standIn = createStandIn({ project: { databases: createDatabases([recordedShop({ items })]) } });
+  const items = [
+    { $id: 'i1', title: 'Pie', qty: 9223372036854775807n, $permissions: ['read("any")'] },
+  ];
+  const standIn = createStandIn({
+    project: { databases: createDatabases([recordedShop({ items })]) },
+  });
   const read = () =>
     standIn.fetch('https://shop.test/v1/databases/shop/collections/items/documents/i1', {
       headers: { 'X-Appwrite-Project': standIn.projectId, 'X-Appwrite-Key': standIn.key },
@@ -14,7 +18,8 @@ function shop() {
   return {
     standIn,
     writes: () => standIn.requests.filter(({ method }) => method !== 'GET'),
-    stored: async () => (await (await read()).text()).replace(/"\$(sequence|updatedAt)":"[^"]*"/g, ''),
+    stored: async () =>
+      (await (await read()).text()).replace(/"\$(sequence|updatedAt)":"[^"]*"/g, ''),
   };
 }
 
@@ -22,6 +27,7 @@ async function turnOn(page) {
   await button(page, 'Write mode').click();
   await button(page, 'Turn on').click();
   await expect(page.getByTestId('write-banner')).toContainText(/Server 1 · (10:00|9:[45]\d)/);
+  await expect(page.getByText('Turn on')).toHaveCount(0);
 }
 
 async function retype(page, from, to) {
@@ -69,7 +75,10 @@ test('a switch of server ends write mode', async ({ page, serve }) => {
   await openApp(page, { servers, tier: 'pro', path: DOCUMENT });
   await turnOn(page);
 
-  for (const [from, to] of [['Server 1', 'Server 2'], ['Server 2', 'Server 1']]) {
+  for (const [from, to] of [
+    ['Server 1', 'Server 2'],
+    ['Server 2', 'Server 1'],
+  ]) {
     await page.getByRole('button', { name: from }).click();
     await page.getByRole('dialog').getByRole('button', { name: to }).click();
     await expect(page.getByRole('dialog')).toHaveCount(0);

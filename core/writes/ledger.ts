@@ -36,6 +36,20 @@ export function amendChange(changes: Change[], id: string, amendment: Partial<Ch
   return changes.map((change) => (change.id === id ? { ...change, ...amendment } : change));
 }
 
+/** After a write to its document or across its links, a lost write can no longer be told from it. */
+function isOvertaken({ status, target, edited }: Change, written: WriteTarget): boolean {
+  if (status !== 'notApplied') return false;
+  const linked = Object.keys(edited ?? {}).map(
+    (key) => fieldNamed(target.collection, key)?.relation?.collectionId,
+  );
+  const { databaseId, collectionId } = written.path;
+  const sameDatabase =
+    target.serverId === written.serverId && target.path.databaseId === databaseId;
+  return (
+    targetName(target) === targetName(written) || (sameDatabase && linked.includes(collectionId))
+  );
+}
+
 /** The change's write, or its undo if that was sent last, is known to have left `result`. */
 export function confirmWrite(
   changes: Change[],
@@ -43,7 +57,9 @@ export function confirmWrite(
   result: StoredDocument | null,
 ): Change[] {
   const siblings = changesTo(changes, change.target).filter(({ id }) => id !== change.id);
-  const kept = changes.filter((it) => it.status !== 'notApplied' || !siblings.includes(it));
+  const kept = changes.filter(
+    (other) => other.id === change.id || !isOvertaken(other, change.target),
+  );
   if (change.status !== 'undoUnconfirmed' || !result) {
     return amendChange(kept, change.id, { status: 'applied', after: result, expected: result });
   }

@@ -17,6 +17,7 @@ export const t = defineStrings('writeMode', {
   changedFields_other: '{{count}} changed fields',
   editHint: 'Each field that you change is listed here, and only those are sent.',
   nothingChanged: 'No field differs yet',
+  notSaved: 'Not sent. The mistake is named under the text.',
   old: 'Old',
   new: 'New',
   absent: 'no such field',
@@ -63,6 +64,7 @@ export const statusWords = defineStrings('changeStatus', {
   notApplied: 'Not applied',
   undoUnconfirmed: 'Undo unconfirmed',
   undone: 'Undone',
+  undoneInPart: 'Partly undone',
 });
 
 export const outcomeTitle = defineStrings('writeOutcomeTitle', {
@@ -116,9 +118,10 @@ export const cautionWords = defineStrings('editCaution', {
 });
 
 export const lossWords = defineStrings('deleteLoss', {
-  cascade_one: '1 related document in {{collection}} is deleted with it, and all it cascades to.',
+  cascade_one:
+    '1 related document in {{collection}} is deleted too, as is any that cascades from it.',
   cascade_other:
-    '{{total}} related documents in {{collection}} are deleted with it, and all they cascade to.',
+    '{{total}} related documents in {{collection}} are deleted too, as is any that cascades from them.',
   unlinked_one: '1 document in {{collection}} loses its link to this one.',
   unlinked_other: '{{total}} documents in {{collection}} lose their link to this one.',
   maybeUnlinked: 'Any document in {{collection}} that links to this one loses that link.',

@@ -14,7 +14,14 @@ import {
 import type { Runtime } from '../runtime';
 import { latest, updateChanges } from './changes';
 import { passGate, type Write, WriteBlocked, writeThroughGate } from './gate';
-import { exclusively, type OwnedLink, readAndSettle, readTarget, renewBrowsed } from './reading';
+import {
+  exclusively,
+  type OwnedLink,
+  readAndSettle,
+  readTarget,
+  renewBrowsed,
+  settleChanges,
+} from './reading';
 
 export type WriteOutcome =
   /** `change` is null if the document already held the edit. */
@@ -38,9 +45,11 @@ export async function attempt(
 ): Promise<WriteOutcome> {
   try {
     const server = passGate(runtime, target.serverId);
-    const outcome = await exclusively(runtime, target, async () =>
-      proceed(server, await readAndSettle(runtime, server, target)),
-    );
+    const outcome = await exclusively(runtime, target, async () => {
+      // This write may move the links by which another document's unanswered write is judged.
+      await settleChanges(runtime, server).catch(() => undefined);
+      return proceed(server, await readAndSettle(runtime, server, target));
+    });
     return outcome ?? { kind: 'busy' };
   } catch (error) {
     return error instanceof WriteBlocked

@@ -107,3 +107,23 @@ test('an unanswered undo is not taken for an earlier lost edit with the same res
   await operator.undo(change);
   expect(operator.changes()).toMatchObject([{ id: change.id, status: 'undone' }]);
 });
+
+const LIBRARY = { authors: [{ $id: 'a1', books: ['b1'] }], books: [{ $id: 'b1' }, { $id: 'b2' }] };
+
+test('an unanswered edit of links is settled before another write can move them', async () => {
+  const operator = await createOperator(LIBRARY);
+  failNextWrite(operator, 'lostReply', 'reset');
+  await operator.edit('authors/a1', { books: [] });
+  operator.standIn.state.fault = null;
+  await operator.edit('books/b2', { author: 'a1' });
+  expect(operator.changes().map(({ status }) => status)).toEqual(['applied', 'applied']);
+});
+
+test('a link made from the other side is not taken for a lost edit arriving late', async () => {
+  const operator = await createOperator(LIBRARY, { version: '1.7.4' });
+  failNextWrite(operator, 'reset');
+  await operator.edit('books/b2', { author: 'a1' });
+  const { change } = await operator.edit('authors/a1', { books: ['b1', 'b2'] });
+  await settleChanges(operator.runtime, operator.server);
+  expect(operator.changes()).toEqual([change]);
+});

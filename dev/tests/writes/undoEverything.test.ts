@@ -153,7 +153,9 @@ test.each(['1.7.4', '1.9.6'])(
 
         const statuses = operator
           .changes()
-          .filter(({ target: { path } }) => !warned.includes(`${path.collectionId}/${path.documentId}.`))
+          .filter(
+            ({ target: { path } }) => !warned.includes(`${path.collectionId}/${path.documentId}.`),
+          )
           .map(({ status }) => status)
           .filter((status) => status !== 'notApplied');
         expect(statuses).toEqual(statuses.map(() => 'undone'));
@@ -162,7 +164,7 @@ test.each(['1.7.4', '1.9.6'])(
           Object.entries(facts).filter(([fact]) => !warned.some((lost) => fact.startsWith(lost)));
         expect(unwarned(await factsOf(operator, seed))).toEqual(unwarned(start));
       }),
-      { seed: 6, numRuns: Number(process.env.RUNS ?? 40) },
+      { seed: 6, numRuns: 40 },
     );
     expect(undone).toBeGreaterThan(80);
   },

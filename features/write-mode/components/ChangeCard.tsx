@@ -15,7 +15,8 @@ interface ChangeCardProps {
 }
 
 export function ChangeCard({ change, undoFailed, children }: ChangeCardProps): ReactNode {
-  const { target, status, edited, before, unrestored } = change;
+  const { target, edited, before, unrestored } = change;
+  const status = unrestored.length > 0 ? 'undoneInPart' : change.status;
   return (
     <Group>
       <Row

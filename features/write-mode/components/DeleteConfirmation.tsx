@@ -51,7 +51,7 @@ export function DeleteConfirmation({
           tone="degraded"
           icon={TriangleAlert}
           title={t('lossesTitle')}
-          detail={lossLines.join('\n')}
+          detail={lossLines.map((line) => `• ${line}`).join('\n')}
         />
       )}
       <Text variant="caption" paddingHorizontal="xs">

@@ -60,13 +60,16 @@ export function EditForm({ target, document }: OpenedDocument): ReactNode {
   const edits = reviewEdit(collection, document.data, changed);
 
   const saveOver = (seen: StoredDocument): Promise<void> =>
-    form.handleSubmit(async ({ json }) => {
-      if (Object.keys(json).length === 0) return showToast(t('nothingChanged'), 'error');
-      const outcome = await write.follow(saveEdit(runtime, target, seen, json));
-      if (outcome.kind !== 'done') return;
-      const keys = outcome.change && alteredKeys(outcome.change).join(', ');
-      showToast(keys ? t('savedAltered', { keys }) : t('saved'));
-    })();
+    form.handleSubmit(
+      async ({ json }) => {
+        if (Object.keys(json).length === 0) return showToast(t('nothingChanged'), 'error');
+        const outcome = await write.follow(saveEdit(runtime, target, seen, json));
+        if (outcome.kind !== 'done') return;
+        const keys = outcome.change && alteredKeys(outcome.change).join(', ');
+        showToast(keys ? t('savedAltered', { keys }) : t('saved'));
+      },
+      () => showToast(t('notSaved'), 'error'),
+    )();
 
   useLeaveWhen(saved);
 
