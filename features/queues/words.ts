@@ -42,7 +42,7 @@ export function readingText(report: QueueReport): string {
 }
 
 /** "was 120, 3 h ago" */
-export function lastVisitText({ lastVisit, size }: QueueReport, now: number): string | null {
+function lastVisitText({ lastVisit, size }: QueueReport, now: number): string | null {
   if (!lastVisit || (lastVisit.size === 0 && !size)) return null;
   return t('lastVisit', { size: lastVisit.size, ago: formatAgo(lastVisit.at, now) });
 }
@@ -51,6 +51,18 @@ export function lastVisitText({ lastVisit, size }: QueueReport, now: number): st
 export function newFailuresText(report: QueueReport): string | null {
   const count = newFailures(report);
   return count > 0 ? t('newFailures', { count }) : null;
+}
+
+/** The lines under a queue's name in a list. */
+export function rowText(report: QueueReport, stale: boolean, now: number): string {
+  const readAt = readAtOf(report);
+  const age = readAt === undefined ? t('stale') : t('staleSince', { ago: formatAgo(readAt, now) });
+  const state = stale ? [age] : [readingText(report), lastVisitText(report, now)];
+  return [...state, newFailuresText(report)].filter(Boolean).join('\n');
+}
+
+function readAtOf({ size, failedJobs, recent, lastVisit }: QueueReport): number | undefined {
+  return size === null ? failedJobs?.checkedAt : (recent.at(-1) ?? lastVisit)?.at;
 }
 
 /** "Mails queue at 4,210 and growing", for a queue that is held up. */
@@ -113,14 +125,13 @@ export function adviceText(report: QueueReport, now: number): string {
 
 /** A few lines for an incident chat, dated by their figures. */
 export function summaryText(serverName: string, report: QueueReport, now: number): string {
-  const { name, size, failedJobs, recent, lastVisit } = report;
-  const readAt = size === null ? failedJobs?.checkedAt : (recent.at(-1) ?? lastVisit)?.at;
+  const { name, size, failedJobs } = report;
   const reading = readingText(report);
   return [
     t('summaryTitle', {
       server: serverName,
       queue: queueTitle(name),
-      time: formatDateTime(readAt ?? now),
+      time: formatDateTime(readAtOf(report) ?? now),
     }),
     size === null ? t('summaryNoSize', { reading }) : t('summarySize', { size, reading }),
     failedJobs && t('failedCount', { count: failedJobs.count }),

@@ -17,7 +17,7 @@ const MOST_LINES = 3;
 interface QueueLinesProps {
   server: Server;
   /** Backlogs are reasons for the status. Notes are trouble that leaves it as it is. */
-  only?: 'backlogs' | 'notes';
+  only: 'backlogs' | 'notes';
 }
 
 /** The queues that need attention, worst first, as lines of a card. Nothing if there are none. */
@@ -32,7 +32,7 @@ export function QueueLines({ server, only }: QueueLinesProps): ReactNode {
     ...reports.filter((report) => isHeldUp(report) && !isBacklog(report)).map(heldUpLine),
     ...reports.flatMap(failuresLine),
   ];
-  const lines = only ? { backlogs, notes }[only] : [...backlogs, ...notes];
+  const lines = only === 'backlogs' ? backlogs : notes;
 
   return (
     <>

@@ -5,7 +5,7 @@ import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { routes } from '../../common';
 import { queueTitle, t } from '../strings';
-import { lastVisitText, newFailuresText, readingText, toneOf } from '../words';
+import { rowText, toneOf } from '../words';
 
 /** Below this, the sparkline goes under the size to leave the words room. */
 const SIDE_BY_SIDE_WIDTH = 360;
@@ -15,7 +15,7 @@ interface QueueRowProps {
   report: QueueReport;
   /** For a list that mixes servers. */
   serverName?: string;
-  stale?: boolean;
+  stale: boolean;
 }
 
 export const QueueRow = memo(function QueueRow({
@@ -29,18 +29,12 @@ export const QueueRow = memo(function QueueRow({
   const isNarrow = width / fontScale < SIDE_BY_SIDE_WIDTH;
   const { name, size, recent } = report;
   const queue = queueTitle(name);
-  const facts = [
-    readingText(report),
-    lastVisitText(report, now),
-    newFailuresText(report),
-    stale && t('stale'),
-  ];
 
   return (
     <Row
       testID="queue-row"
       title={serverName ? t('onServer', { queue, server: serverName }) : queue}
-      subtitle={facts.filter(Boolean).join('\n')}
+      subtitle={rowText(report, stale, now)}
       subtitleColor={needsAttention(report) && !stale ? 'degraded' : 'secondary'}
       onPress={() => router.push(routes.queue(serverId, { name }))}
     >
