@@ -11,8 +11,8 @@ const INK: Record<OutlineLine['kind'], ColorName> = {
   container: 'text',
 };
 
-/** A line height in whole points leaves no seam between the rows of a list. */
-const CODE = { variant: 'mono', lineHeight: '19px', flexShrink: 1 } as const;
+/** A line height in whole points keeps the rows of a list on the pixel grid. */
+const CODE = { variant: 'mono', lineHeight: '19px', maxWidth: '100%' } as const;
 
 const MARGIN = 14;
 /** Past this the lines would be all indent on a small phone. */

@@ -27,7 +27,6 @@ export function FilesScreen(): ReactNode {
             time: formatClock(createdAt),
             mimeType: mimeType || t('unknownType'),
           })}
-          lines={3}
         >
           <Text variant="value">{formatBytes(sizeBytes)}</Text>
         </Row>

@@ -36,7 +36,7 @@ export function UserRow({ user }: { user: User }): ReactNode {
         justifyContent="space-between"
         columnGap="md"
       >
-        <Text variant="mono" color="secondary" flexShrink={1} userSelect="text">
+        <Text variant="mono" color="secondary" maxWidth="100%" userSelect="text">
           {user.id}
         </Text>
         <Text variant="caption">{t('created', { date: formatDate(user.createdAt) })}</Text>
