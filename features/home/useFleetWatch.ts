@@ -8,7 +8,15 @@ const WATCHERS = [watchStandings, watchFleet, watchQueues, watchRunCounts];
 export function useFleetWatch(): void {
   const runtime = useRuntime();
   useEffect(() => {
-    const stops = WATCHERS.map((watch) => watch(runtime));
-    return () => stops.forEach((stop) => stop());
+    let stops: (() => void)[] = [];
+    // A large fleet's first requests would otherwise hold up the frame with the saved verdicts.
+    const frame = requestAnimationFrame(() => {
+      const afterFrame = setTimeout(() => (stops = WATCHERS.map((watch) => watch(runtime))));
+      stops = [() => clearTimeout(afterFrame)];
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      stops.forEach((stop) => stop());
+    };
   }, [runtime]);
 }
