@@ -7,6 +7,7 @@ import {
   type ServiceName,
 } from '../model';
 import { BACKLOG_LIMIT, type QueueDepth } from '../queues/catalog';
+import { pauseLeftMs } from './schedule';
 import { findingOf, isNoReply, isShutOut, noServiceAnswers } from './services';
 import type { ServiceCheck, Snapshot } from './snapshot';
 
@@ -73,7 +74,7 @@ export function withRound(snapshot: Snapshot, round: Round, now: number): Snapsh
     checkedAt: now,
     lastAnswered: noServiceAnswers(services) ? snapshot.lastAnswered : { at: now, services },
     certificate: replaced ? null : certificate,
-    pause: null,
+    pause: pauseLeftMs(snapshot, now) > 0 ? snapshot.pause : null,
   };
 }
 

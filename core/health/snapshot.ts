@@ -54,7 +54,7 @@ export const snapshotSchema = z.object({
   /** Until the certificate and the time have been tried once, no Healthy is claimed. */
   slowChecksTried: z.boolean(),
 
-  /** A 429 and the wait it asked for. The next complete check clears it. */
+  /** A 429 and the wait it asked for. The first complete round after that clears it. */
   pause: z.object({ at: z.number(), waitMs: z.number() }).nullable(),
 });
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { DAY, failureKindSchema, HOUR, SERVICE_NAMES } from '../model';
 import { countFleet, isEveryHostSilent, worstStandingsFirst } from './fleet';
 import { certificateCountdown, clockDrift } from './measures';
-import { withPause } from './news';
+import { withPause, withRound } from './news';
 import { pauseLeftMs } from './schedule';
 import { NEVER_CHECKED } from './snapshot';
 import { judgeHealth } from './verdict';
@@ -97,6 +97,12 @@ test('neither an absurd Retry-After nor a clock set back pauses the checks for g
   const paused = withPause(WELL, { kind: 'rateLimited', retryAfterMs: 400 * DAY }, now);
   expect(pauseLeftMs(paused, now)).toBe(HOUR);
   expect(pauseLeftMs(paused, now - DAY)).toBe(0);
+});
+
+test('a 429 outlasts a round that was already under way, but not a later one', () => {
+  const paused = withPause(WELL, { kind: 'rateLimited', retryAfterMs: 5000 }, now);
+  expect(withRound(paused, WELL, now + 100).pause).toEqual(paused.pause);
+  expect(withRound(paused, WELL, now + 5000).pause).toBeNull();
 });
 
 describe('the fleet', () => {

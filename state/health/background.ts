@@ -65,7 +65,7 @@ export async function shareCheck(
   return data === true;
 }
 
-export type Outcome<Value> = { value: Value; failure: null } | { value: null; failure: Failure };
+type Outcome<Value> = { value: Value; failure: null } | { value: null; failure: Failure };
 
 export function outcomeOf<Value>(call: Promise<Value>): Promise<Outcome<Value>> {
   return call.then(

@@ -90,11 +90,6 @@ async function joinOrStartRound(runtime: Runtime, server: Server): Promise<void>
   await round.refetch({ cancelRefetch: false });
 }
 
-/** Resolves when the round under way, if there is one, has given its verdict. */
-export async function whenChecked(runtime: Runtime, server: Server): Promise<void> {
-  if (isChecking(runtime, server)) await joinOrStartRound(runtime, server);
-}
-
 /** A round that begins after this call, with the certificate and the time. */
 export async function renewHealth(runtime: Runtime, server: Server): Promise<void> {
   // Cancelling would restart the 10 s, so impatient taps would keep a hanging server's old verdict.
