@@ -9,7 +9,10 @@ const phone = (platform, testMatch) => ({
   transformIgnorePatterns,
   transform: { '\\.mjs$': 'babel-jest' },
   resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: ['<rootDir>/dev/tests/support/nativeModules.ts'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/dev/tests/support/nativeModules.ts',
+  ],
   // Expo's streams keep the first queueMicrotask that they meet, and a fake one dies with its test.
   fakeTimers: { doNotFake: ['queueMicrotask'] },
 });

@@ -1,7 +1,13 @@
+import type { Query } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../runtime';
 import { serversOf } from '../servers';
+
+/** A saved snapshot is a query's initial data, which counts as no update. */
+function hasAnswer({ queryKey, state }: Query): boolean {
+  return queryKey[0] === 'server' && state.dataUpdateCount + state.errorUpdateCount > 0;
+}
 
 /**
  * A check that has begun may still be waiting for its key or for its turn on the host, so the
@@ -9,16 +15,16 @@ import { serversOf } from '../servers';
  */
 export function useHealthAsked(): boolean {
   const runtime = useRuntime();
+  const cache = runtime.queryClient.getQueryCache();
   const noServers = useStore(serversOf(runtime), (servers) => servers.length === 0);
-  const [answered, setAnswered] = useState(false);
+  const [answered, setAnswered] = useState(() => cache.getAll().some(hasAnswer));
 
   useEffect(() => {
     if (answered) return;
-    return runtime.queryClient.getQueryCache().subscribe((event) => {
-      if (event.type !== 'updated' || event.query.queryKey[0] !== 'server') return;
-      if (event.action.type === 'success' || event.action.type === 'error') setAnswered(true);
+    return cache.subscribe(({ query }) => {
+      if (hasAnswer(query)) setAnswered(true);
     });
-  }, [runtime, answered]);
+  }, [cache, answered]);
 
   return answered || noServers;
 }
