@@ -38,7 +38,8 @@ export const t = defineStrings('pro', {
   cancelled: 'Purchase cancelled',
   cancelledDetail: 'You were not charged.',
   pending: 'Purchase pending',
-  pendingDetail: 'The store is waiting for an approval or a payment. Pro turns on once it has it.',
+  pendingDetail:
+    'The store is waiting for an approval or a payment. Midwatch checks again each time you open it.',
   purchaseFailed: 'The purchase failed',
   purchaseFailedDetail: 'Try again. If the store charged you, use Restore.',
   nothingToRestore: 'Nothing to restore',
