@@ -1,6 +1,7 @@
 import { type Billing, useProduct } from '@midwatch/state';
 import { Button, Notice } from '@midwatch/ui';
 import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { t } from '../strings';
 import { useCheckout } from '../useCheckout';
 import { SetbackNotice } from './SetbackNotice';
@@ -8,11 +9,18 @@ import { SetbackNotice } from './SetbackNotice';
 export function CheckoutButtons({ billing }: { billing: Billing }): ReactNode {
   const { data: product, isError, isFetching, refetch } = useProduct(billing);
   const { run, running, setback } = useCheckout(billing);
+  // In large text a notice scrolls, or it would push the buttons off a small screen.
+  const maxHeight = useWindowDimensions().height / 4;
   return (
     <>
-      {setback && <SetbackNotice setback={setback} />}
-      {!setback && !product && isError && (
-        <Notice title={t('noPrice')} detail={t('noPriceDetail')} />
+      {(setback || (isError && !product)) && (
+        <ScrollView style={{ maxHeight }} alwaysBounceVertical={false}>
+          {setback ? (
+            <SetbackNotice setback={setback} />
+          ) : (
+            <Notice title={t('noPrice')} detail={t('noPriceDetail')} />
+          )}
+        </ScrollView>
       )}
       {product ? (
         <Button
