@@ -33,6 +33,9 @@ export function GroupSlice({ first, last, testID, children }: GroupSliceProps): 
       borderTopRightRadius={top}
       borderBottomLeftRadius={bottom}
       borderBottomRightRadius={bottom}
+      // A list may place the next row a point too low, so each reaches under the next.
+      paddingBottom={last ? 0 : LINE}
+      marginBottom={last ? 0 : -LINE}
     >
       <View marginTop={first ? -LINE : 0}>{children}</View>
     </View>
