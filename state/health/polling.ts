@@ -35,7 +35,8 @@ function roundQuery(
       // A timer may fire a little early, and a round that starts within the pause is skipped.
       return Math.max(spared ? FLEET_INTERVAL_MS : intervalMs, pauseMs + SECOND);
     },
-    staleTime: FLEET_INTERVAL_MS,
+    // A first check that was cut off is made up for as soon as the watch resumes.
+    staleTime: () => (snapshotOf(runtime, serverId).slowChecksTried ? FLEET_INTERVAL_MS : 0),
     gcTime: Infinity,
     meta: BACKGROUND_CHECK,
   };

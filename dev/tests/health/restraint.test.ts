@@ -161,6 +161,16 @@ describe('the time and certificate checks', () => {
     expect(shop.asked(/time/)).toBe(2);
   });
 
+  test.each([
+    ['leaving the app', (shop) => leaveFor(shop, SECOND)],
+    ['a restart of the watch', ({ fleet }) => (fleet.stop(), fleet.watch())],
+  ])('cut off by %s are made up for at once, if the first verdict waits', async (_, interrupt) => {
+    const shop = await watchOne({ fault: on(/health\/certificate/, 'hang') });
+    shop.standIn.state.fault = null;
+    await interrupt(shop);
+    expect(shop.says()).toBe('healthy');
+  });
+
   test('hold up only the very first Healthy', async () => {
     const shop = await watchOne({ fault: on(/health\/certificate/, 'hang') });
     expect(shop.says()).toBe('unknown: notChecked');
