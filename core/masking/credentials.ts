@@ -1,49 +1,62 @@
-import { endOf, lookBack, matchFrom } from './scan';
+import { readQuoted } from './quoted';
+import { anyOf, lookBack, matchFrom, secretOf, skip, type Span } from './scan';
 import type { Rule } from './scanner';
 import { looksRandom } from './words';
 
-/** The sticky `rest` follows a cue, and ends with the secret as its one group. */
-function after(cues: string[], rest: RegExp, confirm?: (secret: string) => boolean): Rule {
+/** The sticky `rest` follows the cue, and ends with the secret as its one group. */
+function after(cue: string, rest: RegExp, confirm?: (secret: string) => boolean): Rule {
   return {
-    cues,
-    read: (text, index, cue) => {
+    cues: [cue],
+    read: (text, index) => {
       const match = matchFrom(rest, text, index + cue.length);
-      if (!match?.[1] || confirm?.(match[1]) === false) return null;
-      return { start: endOf(match) - match[1].length, end: endOf(match) };
+      return match?.[1] && confirm?.(match[1]) !== false ? secretOf(match) : null;
     },
   };
 }
 
-/** user:password@tcp(host) */
-const goMySql: Rule = {
-  cues: ['@tcp('],
-  read: (text, end) => ({ start: end - lookBack(/(?<=:([^\s:]{1,128}))/y, text, end).length, end }),
-};
+/** The secret is the group of a sticky lookbehind, and ends where the cue starts. */
+function before(cue: string, lead: RegExp): Rule {
+  return {
+    cues: [cue],
+    read: (text, end) => ({ start: end - lookBack(lead, text, end).length, end }),
+  };
+}
+
+/** From a flag to its password, in the commands where the flag takes one. */
+const PASSWORD_FLAGS = anyOf(
+  [
+    / -(?:u ?|-user[ =])(?<=curl(?: .{0,400})?)["']?[^\s:]{0,128}:/,
+    / -p(?<=(?:mysql|mariadb)\w{0,8} .{0,200})(?=\S)/,
+    / -p (?<=(?:sshpass|docker login|mongosh|mongodump) .{0,200})/,
+    / -a (?<=redis-cli .{0,200})/,
+  ],
+  'y',
+);
+const SHELL_WORD = /(?:\\[ '"](?![\s,}])|[^\s"'\\]+|\\(?!["']))*/y;
+
+function readFlag(text: string, index: number): Span | null {
+  const start = skip(PASSWORD_FLAGS, text, index);
+  if (start === index) return null;
+  // In curl's 'user:password' the quote opens before the user.
+  const quote = text.slice(index, start).search(/["']/);
+  const quoted = readQuoted(text, quote < 0 ? start : index + quote);
+  return quoted
+    ? { start: Math.max(start, quoted.start), end: quoted.end }
+    : { start, end: skip(SHELL_WORD, text, start) };
+}
 
 /** Secrets that have no name, but whose place in an address or a command gives them away. */
 export const CREDENTIALS: Record<string, Rule> = {
-  // Digits alone after the colon are a port.
-  passwordInUrl: after(
-    ['://', ':\\/\\/'],
-    /[^\s/:"'<>[]{0,128}:(?!\d{1,5}[/?\\,;)']|\/\/)([^\s@"]{1,512}(?:@[^\s@/"',;?]{0,64}){0,4})(?=@[\w[])/y,
+  encodedUrl: before(
+    '%40',
+    /(?<=%3A%2F%2F[\w.-]{0,128}%3A(?!\d{1,5}%2F|%2F)([\w.%~!*-]{1,256}))/iy,
   ),
-  passwordInEncodedUrl: after(
-    ['%3A%2F%2F'],
-    /[\w.-]{0,128}%3A(?!\d{1,5}%2F|%2F)([\w.%~!*-]{1,256}?)(?=%40)/iy,
-  ),
-  tokenInUrl: after(['://'], /([\w-]{16,256})(?=(?::|:x-oauth-basic)?@)/y, looksRandom),
-  goMySql,
-  oracle: after(['jdbc:oracle:'], /\w{1,8}:\w{1,64}\/([^\s@]{1,128})(?=@)/y),
-  slackWebhook: after(['hooks.slack.com/'], /(?:services|workflows|triggers)\/([\w/]+)/y),
-  discordWebhook: after(['.com/api/webhooks/'], /\d{1,24}\/([\w-]+)/y),
-  telegramBot: after([':AA'], /(?<=\d{8}:AA)([\w-]{30}[\w-]*)/y),
-  basic: after(['Basic '], /([A-Za-z\d+/]{12}[A-Za-z\d+/=]*)/y, looksRandom),
-  sql: after(['IDENTIFIED '], /(?:WITH \w{1,40} )?BY '([^'\r\n]*)/y),
-  curl: after(['curl'], / (?:[^\r\n]{0,400}? )?(?:-u|--user)[ =]["']?[^\s:]{0,128}:([^\s"']+)/y),
-  mySql: after(['mysql', 'mariadb'], /\w{0,8}(?: [^\r\n]{0,200}?)?? -p["']?([^\s"']+)/y),
-  redis: after(['redis-cli'], /[^\r\n]{0,200}? -a ["']?([^\s"']+)/y),
-  otherCommands: after(
-    ['sshpass', 'docker login', 'mongosh', 'mongodump'],
-    /[^\r\n]{0,200}? -p ["']?([^\s"']+)/y,
-  ),
+  goMySql: before('@tcp(', /(?<=:([^\s:]{1,128}))/y),
+  oracle: after('jdbc:oracle:', /\w{1,8}:\w{1,64}\/([^\s@]{1,128})(?=@)/y),
+  slackWebhook: after('hooks.slack.com/', /(?:services|workflows|triggers)\/([\w/]+)/y),
+  discordWebhook: after('.com/api/webhooks/', /\d{1,24}\/([\w-]+)/y),
+  telegramBot: after(':AA', /(?<=\d{8}:AA)([\w-]{30}[\w-]*)/y),
+  basic: after('Basic ', /([A-Za-z\d+/]{12}[A-Za-z\d+/=]*)/y, looksRandom),
+  sql: after('IDENTIFIED ', /(?:with \w{1,40} )?by '([^'\r\n]*)/iy),
+  commands: { cues: [' -u', ' --user', ' -p', ' -a'], read: readFlag },
 };

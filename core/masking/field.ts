@@ -1,4 +1,5 @@
 import type { NameKind } from './names';
+import { behind, matchesAt } from './scan';
 
 /**
  * Where a name stands, which says where its value ends if no quote does.
@@ -13,18 +14,19 @@ export type Place = 'line' | 'query' | 'list' | 'prose';
 export interface Field {
   name: string;
   kind: NameKind;
-  /** The last few characters of the line before the name. */
-  lead: string;
+  /** Where the name starts. */
+  start: number;
+  place: Place;
   /** What stands between the name and its value. */
   link: string;
 }
 
-const PLACES: [RegExp, Place][] = [
-  [/^[\s<>+*]*(?:- |export |\[)?$/, 'line'],
-  [/(?:[?&#]|&amp;|%3F|%26|\\u0026)$/i, 'query'],
-  [/(?:[{[(,;] ?[:@]?|["'`]|\\[rn])$/, 'list'],
+const PLACES: { place: Place; lead: RegExp }[] = [
+  { place: 'line', lead: behind(/^[ \t<>+*]{0,200}(?:- |export |\[)?/) },
+  { place: 'query', lead: behind(/[?&#]|&amp;|%3F|%26|\\u0026/i) },
+  { place: 'list', lead: behind(/[{[(,;] ?[:@]?|["'`]|\\[rn]/) },
 ];
 
-export function placeOf({ lead }: Field): Place {
-  return PLACES.find(([test]) => test.test(lead))?.[1] ?? 'prose';
+export function placeAt(text: string, index: number): Place {
+  return PLACES.find(({ lead }) => matchesAt(lead, text, index))?.place ?? 'prose';
 }

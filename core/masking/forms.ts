@@ -2,22 +2,25 @@ import { QUOTE } from './quoted';
 import {
   readBackwards,
   readBlock,
+  readCookieInSentence,
   type Reader,
+  readEscapedBlock,
   readFolded,
   readIfRandom,
+  readMember,
   readUnlessName,
   readUnlessSentence,
   readUntil,
   readXml,
 } from './readers';
-import { pattern } from './scan';
+import { behind, NEW_LINE, pattern } from './scan';
 import { readValue } from './values';
 
 /** One way in which programs print a name with its value. */
 interface Form {
   /** Sticky: what must follow the name. The value starts where this ends. */
   link: RegExp;
-  /** What the line must end with before the name. */
+  /** Sticky: what must stand before the name. */
   lead?: RegExp;
   name?: RegExp;
   read: Reader;
@@ -27,7 +30,6 @@ const sticky = pattern('y');
 
 const GAP = /[ \t\u00a0]{0,80}/;
 const SPACE = /\s{0,200}/;
-const NEW_LINE = /\r?\n|(?:\\{1,8}r)?\\{1,8}n/;
 const PHP_VISIBILITY = /(?::"?[\w\\]{1,80}"?)?:(?:private|protected)/;
 /** What closes a name: `name[0]`, `"name"`, `['name']`, `[name:Class:private]`. */
 const NAME_END = sticky`(?:\[\d{0,4}\])?${QUOTE}{0,2}${PHP_VISIBILITY}?(?:\)?\]|%5D)?`;
@@ -43,26 +45,38 @@ const NEXT_IN_LIST = sticky`${QUOTE},${SPACE}(?=${QUOTE}(?![^"'\r\n]{1,80}["'] ?
 export const FORMS: Form[] = [
   // YAML's block scalars, lists and maps
   {
-    link: /:(?: (?:!{1,2}binary )?[|>][+\d-]{0,2})? {0,8}(?=\r?\n[ \t-])/y,
-    lead: /^[ \t]*(?:- )?:?$/,
+    link: /:(?: (?:!{1,2}binary )?[|>][+\d-]{0,2})? {0,8}(?=[\r\n]{1,4}[ \t-])/y,
+    lead: behind(/^[ \t]{0,200}(?:- )?:?/),
     read: readBlock,
   },
+  { link: /: [|>][+-]?(?=\\{1,8}n )/y, read: readEscapedBlock },
   // A long YAML value, or a header, that goes on in indented lines
   {
     link: /: (?=(?:\w[^\r\n]{60,1000}|Bearer|[^\r\n]{1,200};)\r?\n[ \t]{1,80}(?!at )\S)/y,
-    lead: /^ *$/,
+    lead: behind(/^ {0,200}/),
     read: readFolded,
   },
   // A value on the next line, as var_dump prints it
-  { link: sticky`(?=["'])${NAME_END}${GAP}${ASSIGN}${GAP}\r?\n${SPACE}`, read: readValue },
+  {
+    link: sticky`(?=${QUOTE})${NAME_END}${GAP}${ASSIGN}${GAP}${NEW_LINE}${SPACE}`,
+    read: readValue,
+  },
   { link: /: ?\r?\n {0,80}(?=["']?[\w+/.-]{8,512}={0,2}["']?,?(?:[\r\n]|$))/y, read: readIfRandom },
+  // A source line that gives the type too: `token: str = '…'`
+  { link: /: (?:str|[Ss]tring) = (?=["'])/y, read: readValue },
   // token: …, "token": …, token=…, [token] => …, but not the host in http://token:80
-  { link: sticky`${NAME_END}${GAP}${ASSIGN}${GAP}`, lead: /$(?<!:\/\/)/, read: readValue },
+  { link: sticky`${NAME_END}${GAP}${ASSIGN}${GAP}`, lead: /(?<!:\/\/)/y, read: readValue },
   // { name: 'token', value: … } and <input name="token" type="text" value=…>
   {
     link: sticky`${QUOTE}?${ATTRIBUTES}[,;]?${SPACE}${VALUE_LABEL}${GAP}${ASSIGN}${SPACE}`,
-    lead: /(?:[:=>] ?|["'<]|u0022)$/,
+    lead: behind(/[:=>] ?|["'<]|u0022/),
     read: readValue,
+  },
+  // Cookie(name='sid', value=…), but not the Token(value=…) of a parser
+  {
+    link: sticky` ?[({[](?:[^(){}[\]]{0,200}?[\s,])??${VALUE_LABEL}${GAP}${ASSIGN}${GAP}`,
+    name: /(?:Cookie|Secret|Password|(?:Access|Refresh|Auth|Bearer)Token|ApiKey)$/,
+    read: readMember,
   },
   // { value: …, name: 'token' }
   { link: /["'](?=\s{0,80}\})/y, read: readBackwards },
@@ -71,19 +85,19 @@ export const FORMS: Form[] = [
   // <token>…</token> and <entry key="token">…</entry>
   {
     link: /(?:\\?["'])?(?: [^<>\r\n]{0,200}[^/<>])?>/y,
-    lead: /<(?:[\w-]+:)?$|<[\w:]+ (?:name|key)=\\?["']$/,
+    lead: behind(/<(?:[\w-]{1,40}:)?|<[\w:]{1,40} (?:name|key)=\\?["']/),
     read: readXml,
   },
   // The same, escaped for HTML or by Go's JSON
   {
     link: /(?:&gt;|\\u003e)(?!\s)/iy,
-    lead: /(?:&lt;|\\u003c)(?:[\w-]+:)?$/i,
+    lead: behind(/(?:&lt;|\\u003c)(?:[\w-]{1,40}:)?/i),
     read: readUntil(/&lt;|\\u003c|[\r\n]/gi),
   },
   // A part of a multipart form
   {
     link: sticky`${QUOTE}?(?:${NEW_LINE}Content-[^\r\n\\]{1,80}){0,3}${NEW_LINE}{2}`,
-    lead: /\bname=\\*"?$/,
+    lead: behind(/\bname=\\{0,15}"?/),
     read: readUntil(pattern('g')`${NEW_LINE}(?:--|$)`),
   },
   // PHP's serialize, a comparison in a quoted source line, and console.table
@@ -96,7 +110,7 @@ export const FORMS: Form[] = [
   // ('token', '…') and [token, …], but not a longer list of names
   {
     link: sticky`${QUOTE},${SPACE}(?!${QUOTED_WORD},${SPACE}${QUOTE})(?=\[|b?${QUOTE})|, (?=${LAST_BARE_ITEM})`,
-    lead: /(?:[[({] ?|^\s*(?=b?["']))(?:b?\\*["'])?$/,
+    lead: behind(/(?:[[({] ?|^[ \t]{0,200}(?=b?["']))(?:b?\\{0,15}["'])?/),
     read: readUnlessName,
   },
   // A flat list of names and values, as in Node's rawHeaders
@@ -104,6 +118,8 @@ export const FORMS: Form[] = [
   { link: NEXT_IN_LIST, read: readIfRandom },
   // SQL's PASSWORD '…', and sentences like it
   { link: / (?=["'][^\s"'])/y, name: /^(?:password|api key)$/i, read: readValue },
+  // "Added cookie sid=…" and <Cookie sid=…>
+  { link: / [\w.-]{1,80}=(?![=\s])/y, name: /^cookie$/i, read: readCookieInSentence },
   // Bearer …, unless a short word follows
   {
     link: /(?: {1,8}|%20|\+)(?=["']?[\w+/~-])(?![a-z]{1,5}\b(?![.+/~-]\w))/iy,
@@ -116,7 +132,7 @@ export const FORMS: Form[] = [
     read: readUnlessSentence,
   },
   // Two columns
-  { link: /\t{1,8}(?=\S{1,512}(?:[\r\n]|$))/y, lead: /^$/, read: readUnlessSentence },
+  { link: /\t{1,8}(?=\S{1,512}(?:[\r\n]|$))/y, lead: behind(/^/), read: readUnlessSentence },
   // setToken('…'), "with token …", and the cells of a table
   {
     link: /\((?=\\?["'])|["'`]?(?: is| was| set to| {0,80}(?:[|│]|->))?[ \t]{1,80}/y,

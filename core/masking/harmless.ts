@@ -1,4 +1,4 @@
-import { type Field, placeOf } from './field';
+import type { Field } from './field';
 import type { NameKind } from './names';
 import { QUOTE } from './quoted';
 import { anyOf, anyWord, MASK, pattern, skip } from './scan';
@@ -10,6 +10,10 @@ const PLACEHOLDER = anyWord('redacted filtered hidden masked empty missing nil n
 /** Values that say that there is no secret, or that it is hidden already. */
 const NO_SECRET = pattern('i')`^${anyOf([
   /(?:yes|no)(?:[)\r\n]|$)/,
+  // A template and a parameter's type, in a quoted source line
+  /(?:`|f["'])(?:\w{1,12} )?\$?\{[a-z_.]{1,60}\}["'`]|(?:str|string)(?:\)(?::| ->| \{)|, \w{1,40}: (?:str|int|bool|number))/,
+  // A parameter of an SQL statement, and a line and column after a file's name
+  /(?:\$\d\d?|\?)(?: (?:where|and|or|limit) |, \w{1,40} ?=|[\r\n]|$)|\d{1,5}:\d{1,5}\)/,
   pattern()`(?:${NOTHING}|bool\(\w{4,5}\)|\*{3,80})(?=[,;]?(?:\s|$)|[)\]}"'\\]|[,;&]["'\\\w]{1,40}[:=])`,
   pattern()`["']?[[<]${PLACEHOLDER}[\]>]|["']\*{3,80}["']|\[(?:Function|Getter|Circular|object Object)`,
   /[,;)\]}]{1,8}(?:[\r\n]|$| \W{0,9}\w{1,40}\W{0,9}[:=])|&\w{1,40}=|\\{0,7}["'][,)\]}]{0,8}(?:[\r\n](?!\n )|$)|\\{1,8}[rn]/,
@@ -22,8 +26,11 @@ const COUNT_OR_PATH =
   /^(?:\d[\d.,]{0,6}(?![\w-])|(?:\d{1,3}(?:m?s|m|h)){1,3}\b|\/[a-z]+(?:[/\s"',\\]|$)|\{\s*["']?\w+["']?: ?\d+\b)/;
 /** Go prints an empty field as nothing, so the next field follows at once. */
 const GO_FIELD = /^(?:[A-Z][a-z]{2,20}){1,4}:\S*(?:\}| [A-Z]\w*:)/;
+/** `?code=SUMMER25` is a coupon, and `?code=ERR_HTTP2_PING` an error. */
+const NO_CONSTANT = /^(?![A-Z\d]{1,15}(?:[_-][A-Z\d]{1,10}){0,4}(?![\w%/.-]))/;
+const LONG_MIXED_CASE = /^(?=\w*[a-z])(?=\w*[A-Z])[A-Za-z\d]{18}/;
 const HTTP_STATUS = /^[45]\d\d(?:\s|$)/;
-const OPENING = pattern()`^(?:[[(]\s*)?${QUOTE}?`;
+const OPENING = pattern('iy')`(?:[[(]\s*)?${QUOTE}?${AUTH_SCHEME}?`;
 const PEEK_LENGTH = 96;
 
 /** For each kind of name: whether the value that starts with `peek` is a secret. */
@@ -32,10 +39,9 @@ const IS_SECRET: Record<NameKind, (peek: string, field: Field) => boolean> = {
   likely: isLikelySecret,
   holder: (peek, field) => !peek.startsWith('{') && isLikelySecret(peek, field),
   possible: (peek) => looksRandom(content(peek)),
-  generic: (peek, field) =>
-    placeOf(field) === 'query'
-      ? looksRandom(peek)
-      : /^(?=\w*[a-z])(?=\w*[A-Z])[A-Za-z\d]{18}/.test(content(peek)) && looksRandom(content(peek)),
+  generic: (peek, { place }) =>
+    (place === 'query' ? NO_CONSTANT : LONG_MIXED_CASE).test(content(peek)) &&
+    looksRandom(content(peek)),
 };
 
 export function peekAt(text: string, index: number): string {
@@ -53,18 +59,17 @@ export function isHarmless(peek: string, field: Field): boolean {
 
 function isSourceCode(peek: string, field: Field): boolean {
   if (!field.link.includes('=') || !EXPRESSION.test(peek) || hasRandomWord(peek)) return false;
-  return field.link !== '=' || placeOf(field) !== 'line';
+  return field.link !== '=' || field.place !== 'line';
 }
 
 /** The value itself, without its opening marks and its scheme. */
 export function content(peek: string): string {
-  const inside = peek.replace(OPENING, '');
-  return inside.slice(skip(AUTH_SCHEME, inside, 0));
+  return peek.slice(skip(OPENING, peek, 0));
 }
 
 function isNoValue(peek: string, field: Field): boolean {
   if (field.link !== ': ' && field.link !== ' ') return false;
-  return GO_FIELD.test(peek) || (isSentence(peek) && placeOf(field) === 'prose');
+  return GO_FIELD.test(peek) || (isSentence(peek) && field.place === 'prose');
 }
 
 /** "could not refresh token: connection refused" gives a cause, which the operator needs. */
@@ -85,6 +90,6 @@ function isLikelySecret(peek: string, field: Field): boolean {
   if (COUNT_OR_PATH.test(value) || (startsWithCommonWord(value) && !/^[[(]/.test(peek)))
     return false;
   // Words after `auth: ` are more often a logger's message than a value.
-  const isMessage = field.link === ': ' && placeOf(field) !== 'list' && /^[a-z]+ /i.test(value);
+  const isMessage = field.link === ': ' && field.place !== 'list' && /^[a-z]+ /i.test(value);
   return !(isMessage && /^\w/.test(peek));
 }

@@ -1,11 +1,11 @@
+import { placeAt } from './field';
 import { FORMS } from './forms';
 import { kindOfName, NAME_STEMS, type NameKind } from './names';
-import { lookBack, skip, type Span } from './scan';
+import { lookBack, matchesAt, skip, type Span } from './scan';
 import type { Rule } from './scanner';
 import { looksRandom } from './words';
 
 const LONGEST_NAME = 80;
-const LEAD = /(?<=([^\r\n]{0,48}))/y;
 const START_OF_NAME = /(?<=([\w.-]{0,80}))/y;
 const REST_OF_NAME = /[\w.-]*/y;
 /** The letters of `\n` or `%3F` before a name are no part of it. */
@@ -45,13 +45,18 @@ function nameStart(text: string, stem: number): number {
 }
 
 function readValueAfter(text: string, at: Span, name: string, kind: NameKind): Span | null {
-  let lead: string | undefined;
   for (const form of FORMS) {
     const index = skip(form.link, text, at.end);
     if (index === at.end || form.name?.test(name) === false) continue;
-    lead ??= lookBack(LEAD, text, at.start);
-    if (form.lead?.test(lead) === false) continue;
-    return form.read(text, index, { name, kind, lead, link: text.slice(at.end, index) });
+    if (form.lead && !matchesAt(form.lead, text, at.start)) continue;
+    const link = text.slice(at.end, index);
+    return form.read(text, index, {
+      name,
+      kind,
+      link,
+      start: at.start,
+      place: placeAt(text, at.start),
+    });
   }
   return null;
 }

@@ -1,4 +1,4 @@
-import { anyOf, endOf, matchFrom, pattern, skip, type Enclosed } from './scan';
+import { anyOf, endOf, matchesAt, matchFrom, pattern, skip, type Enclosed } from './scan';
 
 /** A quotation mark, under any depth of escaping and in the encodings of HTML, URLs and .NET. */
 export const QUOTE = /\\{0,15}(?:["'`“”‘’]|\\u002[27])|&quot;|&#(?:34|0?39|x27);|%2[27]/;
@@ -49,7 +49,7 @@ function readOneString(text: string, index: number): Enclosed | null {
     if (isEscaped(backslashes, depth) || (mark === '%22' && text.endsWith('%5C', at))) continue;
     // SQL and YAML escape a quote by doubling it.
     if (depth === 0 && text.startsWith(closer, after)) at = after;
-    else if (matchFrom(backslashes > depth ? AFTER_DOUBTFUL_CLOSER : AFTER_CLOSER, text, after)) {
+    else if (matchesAt(backslashes > depth ? AFTER_DOUBTFUL_CLOSER : AFTER_CLOSER, text, after)) {
       return { start, end: at - Math.min(backslashes, depth), after };
     }
   }
@@ -65,7 +65,7 @@ function overSeveralLines(
 ): Enclosed {
   const next = text.indexOf(closer, lineBreak);
   const after = next + closer.length;
-  if (next >= 0 && matchFrom(AFTER_LAST_LINE, text, after)) return { start, end: next, after };
+  if (next >= 0 && matchesAt(AFTER_LAST_LINE, text, after)) return { start, end: next, after };
   const end = text[lineBreak - 1] === '\r' ? lineBreak - 1 : lineBreak;
   return { start, end, after: end };
 }

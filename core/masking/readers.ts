@@ -2,7 +2,7 @@ import type { Field } from './field';
 import { content, isSentence, peekAt } from './harmless';
 import { kindOfName } from './names';
 import { readElement, readIndented } from './nested';
-import { lookBack, matchFrom, type Span } from './scan';
+import { endOf, lookBack, matchFrom, type Span } from './scan';
 import { readValue } from './values';
 import { looksRandom, startsWithCommonWord } from './words';
 
@@ -26,15 +26,33 @@ export const readUnlessName: Reader = (text, index, field) => {
 export const readUnlessSentence: Reader = (text, index, field) =>
   isSentence(peekAt(text, index)) ? null : readValue(text, index, field);
 
-export const readBlock: Reader = (text, index, { kind, lead }) =>
+const INDENT = /(?<=^([ \t-]{0,202}):?)/my;
+
+export const readBlock: Reader = (text, index, { kind, start }) =>
   kind === 'secret' || kind === 'likely'
-    ? readIndented(text, index, lead.replace(':', '').length)
+    ? readIndented(text, index, lookBack(INDENT, text, start).length)
     : null;
+
+const ESCAPED_BLOCK = /(\\{1,8}n {1,200})(?:\1|\\{1,8}[^\\n]|[^"\\\r\n]+)*/y;
+
+/** A YAML block inside a string goes on while its lines start like the first. */
+export const readEscapedBlock: Reader = (text, index, { kind }) => {
+  const block = kind === 'secret' ? matchFrom(ESCAPED_BLOCK, text, index) : null;
+  return block?.[1] ? { start: index + block[1].length, end: endOf(block) } : null;
+};
+
+/** The `value` field of an object ends as any field does, whatever the object is called. */
+export const readMember: Reader = (text, index, field) =>
+  readValue(text, index, { ...field, name: 'value', link: ':', place: 'list' });
+
+export const readCookieInSentence: Reader = (text, index, field) =>
+  readIfRandom(text, index, { ...field, name: 'value', link: '=', place: 'prose' });
 
 export const readFolded: Reader = (text, index, field) => {
   const value = readValue(text, index, field);
   if (!value) return null;
-  const rest = readIndented(text, value.end + Number(text[value.end] === ';'), field.lead.length);
+  const indent = lookBack(INDENT, text, field.start).length;
+  const rest = readIndented(text, value.end + Number(text[value.end] === ';'), indent);
   return { start: value.start, end: (rest ?? value).end };
 };
 

@@ -26,6 +26,11 @@ export function anyWord(list: string): RegExp {
   return new RegExp(list.trim().split(/\s+/).join('|'));
 }
 
+/** A sticky pattern for a place that `before` leads up to. In it, `^` is the start of a line. */
+export function behind(before: RegExp): RegExp {
+  return pattern(`my${before.flags}`)`(?<=${before})`;
+}
+
 /** Runs a sticky pattern at `index`, or a global one from there on. */
 export function matchFrom(search: RegExp, text: string, index: number): RegExpExecArray | null {
   search.lastIndex = index;
@@ -34,19 +39,43 @@ export function matchFrom(search: RegExp, text: string, index: number): RegExpEx
 
 /** The index after what a sticky pattern matches at `index`, or `index` if it does not match. */
 export function skip(sticky: RegExp, text: string, index: number): number {
+  return matchesAt(sticky, text, index) ? sticky.lastIndex : index;
+}
+
+export function matchesAt(sticky: RegExp, text: string, index: number): boolean {
   sticky.lastIndex = index;
-  return sticky.test(text) ? sticky.lastIndex : index;
+  return sticky.test(text);
 }
 
 export function endOf(match: RegExpExecArray): number {
   return match.index + match[0].length;
 }
 
-/** What the group in a sticky lookbehind holds at `index`, or the empty text. */
-export function lookBack(behind: RegExp, text: string, index: number): string {
-  return matchFrom(behind, text, index)?.[1] ?? '';
+/** The group that ends a match, or all of it if it has none. `offset` is where its input starts. */
+export function secretOf(match: RegExpExecArray, offset = 0): Span {
+  const end = offset + endOf(match);
+  return { start: end - (match[1] ?? match[0]).length, end };
 }
 
+/** Reads a span at each rare `mark`, which the engine finds far sooner than a pattern would. */
+export function atEach(text: string, mark: string, read: (index: number) => Span | null): Span[] {
+  const spans: Span[] = [];
+  let index = text.indexOf(mark);
+  while (index >= 0) {
+    const span = read(index);
+    if (span) spans.push(span);
+    index = text.indexOf(mark, span?.end ?? index + 1);
+  }
+  return spans;
+}
+
+/** What the group in a sticky lookbehind holds at `index`, or the empty text. */
+export function lookBack(sticky: RegExp, text: string, index: number): string {
+  return matchFrom(sticky, text, index)?.[1] ?? '';
+}
+
+/** A line break, real or spelled out inside a string. */
+export const NEW_LINE = /\r?\n|(?:\\{1,8}r)?\\{1,8}n/;
 const REST_OF_LINE = /[^\r\n]*/y;
 
 export function lineEnd(text: string, index: number): number {

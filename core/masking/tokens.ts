@@ -1,5 +1,6 @@
 import { skip, type Span } from './scan';
 import type { Rule } from './scanner';
+import { findStretches } from './stretches';
 
 /** A token is one of `prefixes`, in that very case, and then what the sticky `rest` matches. */
 function token(prefixes: string, rest: RegExp): Rule {
@@ -48,16 +49,10 @@ export const TOKENS: Record<string, Rule> = {
 };
 
 const UNPREFIXED_LENGTH = 256;
-const HEX_DIGITS = /[\da-f]*/y;
 
-/** Before 1.6 an Appwrite key was 256 hex digits, so one look in every 256 characters meets each. */
+/** Before 1.6 an Appwrite key was 256 hex digits. */
 export function findUnprefixedKeys(text: string): Span[] {
-  const spans: Span[] = [];
-  for (let at = UNPREFIXED_LENGTH - 1; at < text.length; at += UNPREFIXED_LENGTH) {
-    at = skip(HEX_DIGITS, text, at);
-    const start = at - UNPREFIXED_LENGTH;
-    const isWholeRun = start >= 0 && !/[\da-f]/.test(text.charAt(start - 1));
-    if (isWholeRun && skip(HEX_DIGITS, text, start) === at) spans.push({ start, end: at });
-  }
-  return spans;
+  return findStretches(text, '0123456789abcdef', UNPREFIXED_LENGTH).filter(
+    ({ start, end }) => end - start === UNPREFIXED_LENGTH,
+  );
 }

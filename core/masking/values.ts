@@ -1,8 +1,8 @@
-import { type Field, placeOf } from './field';
+import type { Field } from './field';
 import { isHarmless, peekAt } from './harmless';
 import { readBracketed } from './nested';
 import { QUOTE, readQuoted } from './quoted';
-import { anyOf, matchFrom, pattern, skip, type Span } from './scan';
+import { anyOf, matchesAt, NEW_LINE, pattern, skip, type Span } from './scan';
 import { unquotedEnd } from './unquoted';
 
 const CLASS_NAME = /&?(?:[a-z\d]{1,20}\.){0,6}(?:[A-Z]{1,2}[a-z]{2,20}\d?){1,5}/;
@@ -10,14 +10,15 @@ const CLASS_NAME = /&?(?:[a-z\d]{1,20}\.){0,6}(?:[A-Z]{1,2}[a-z]{2,20}\d?){1,5}/
 /** What runtimes print between a name and the quote or bracket that opens its value. */
 const TYPE_LABELS = {
   varDump: /(?:string|array)\(\d{1,9}\) |object\([\w\\]{1,80}\)#\d{1,9} \(\d{1,9}\) /,
-  printR: /(?:Array|[\w\\]{1,80} Object)\r?\n {0,200}(?=\()/,
+  printR: pattern()`(?:Array|[\w\\]{1,80} Object)${NEW_LINE} {0,200}(?=\()`,
   varExport: /(?:array |\(object\) array|bless)(?=\()/,
   node: /(?:Map|Set|Uint8Array)\(\d{1,9}\) |\[Object: null prototype\] |<ref \*\d{1,4}> /,
   go: /\[\](?:string|byte|uint8)|map\[string\](?:string|interface \{\})|map(?=\[)/,
+  python: /(?:defaultdict|dict_values|deque|frozenset|mappingproxy|namespace|UUID)(?=\()/,
   ruby: /#(?=<)/,
   wrapper: /(?:Optional|Some|SecretStr|String|bytearray)\(b?(?=["'\\])|Optional(?=\[)/,
-  stringPrefix: /[bfru@](?=["'\\])/,
-  instance: pattern()`${CLASS_NAME}(?: (?=\{)|(?=[{[(](?:•|\w{1,40}[=:])))`,
+  stringPrefix: /[bfru@$](?=["'\\])/,
+  instance: pattern()`${CLASS_NAME}(?: (?=\{)|(?=[{[(](?:[•[{<"']|\w{1,40}[=:])))`,
 };
 const TYPE_LABEL = pattern('y')`${anyOf(Object.values(TYPE_LABELS))}(?=[{[(<]|${QUOTE})`;
 
@@ -42,6 +43,6 @@ export function readValue(text: string, index: number, field: Field): Span | nul
 
 /** A password may merely start with a pair of brackets: `(a)b1`. */
 function endsValue(text: string, index: number, field: Field): boolean {
-  if (!matchFrom(AFTER_STRUCTURE, text, index)) return false;
-  return !matchFrom(MORE_WORDS, text, index) || placeOf(field) !== 'line';
+  if (!matchesAt(AFTER_STRUCTURE, text, index)) return false;
+  return !matchesAt(MORE_WORDS, text, index) || field.place !== 'line';
 }

@@ -34,3 +34,8 @@ export function looksRandom(text: string): boolean {
   if (word.length < 8 || DATE_ADDRESS_OR_AMOUNT.test(word)) return false;
   return /\d/.test(word) ? /[a-z]/i.test(word) : word.length >= 12 && ERRATIC_CASE.test(word);
 }
+
+/** The words of a name in any style: `xAPIKey2` has x, API, Key and 2. */
+export function wordsOf(name: string): string[] {
+  return name.match(/[A-Z]+(?![a-z])|[A-Z]?[a-z]+|\d+/g) ?? [];
+}

@@ -8,6 +8,9 @@ export const AWKWARD_UNITS = {
   'unclosed tags': '<token> ',
   backslashes: `token:"${'\\'.repeat(500)}`,
   'addresses with no host': 'a://b:',
+  'addresses with no end': 'a://b:1/@',
+  'flags with no command': ' -u ',
+  'colour codes': '\x1b[0ma',
   'starts of tokens': 'eyJ-',
 };
 

@@ -3,6 +3,7 @@ const raw = String.raw;
 /** Ways to print a secret. § is the secret, and «…» is hidden whole. All else must be kept. */
 export const LAYOUTS: Record<string, string[]> = {
   headers: [
+    'X-Hub-Signature-256: «sha256=§»',
     'Authorization: «Bearer §»\nHost: a.test',
     'AUTHORIZATION:«bearer §»',
     '2027-01-07 INFO Authorization: «Bearer §» status=401',
@@ -67,6 +68,12 @@ export const LAYOUTS: Record<string, string[]> = {
     "{ [Symbol(token)]: '§', n: 1 }",
   ],
   python: [
+    "Cookie(version=0, name='sid', value='§', port=None)",
+    '<Cookie sid=«0§» for a.test/>',
+    "{'secret': OrderedDict(«[('a', '§'), ('b', '§')]»), 'n': 1}",
+    "{'token': defaultdict(«<class 'str'>, {'a': '§'}»), 'n': 1}",
+    "    client.set_key('«0§»')",
+    "password: str = '§'",
     "environ({'DB_PASSWORD': '§', 'PWD': '/usr/local'})",
     "Namespace(api_key='§', verbose=True)",
     "user='ana' password=SecretStr('§') port=1",
@@ -79,6 +86,7 @@ export const LAYOUTS: Record<string, string[]> = {
     "{'secret': '«§ '\n           '§»',\n 'n': 1}",
   ],
   php: [
+    raw`"array(1) {\n  [\"token\"]=>\n  string(8) \"§\"\n}"`,
     'Array\n(\n    [token] => Array\n        («\n            [0] => §\n        »)\n\n    [n] => 1\n)',
     'Array ( [password] => § [user] => ana )',
     'object(Db)#1 (1) {\n  ["password":"Db":private]=>\n  string(8) "§"\n}',
@@ -95,6 +103,7 @@ export const LAYOUTS: Record<string, string[]> = {
     '---\n:password: §\n:user: ana',
   ],
   go: [
+    '&http.Cookie{Name:"sid", Value:"§", Path:"/"}',
     'map[password:§ user:ana]',
     'map[Cookie:[«a=§; b=§»] Host:[a.test]]',
     '&{User:ana Token:§}',
@@ -107,6 +116,7 @@ export const LAYOUTS: Record<string, string[]> = {
     'Get "https://a.test/?api_key=§": context deadline exceeded',
   ],
   jvm: [
+    'Cookie(name=sid, value=§, domain=a.test)',
     'Login(user=ana, password=§)',
     '{password=«§ §», n=1}',
     '{Cookie=«a=§; b=§», Accept=text/csv}',
@@ -133,6 +143,16 @@ export const LAYOUTS: Record<string, string[]> = {
     'AccountName=shop;AccountKey=§;EndpointSuffix=core.windows.net',
   ],
   shell: [
+    'TOKEN_GITHUB=§\nAPI_KEY_WEATHER=§\npassword_admin=§',
+    "mysql -uroot -p'«§ §;§»' shop",
+    "curl -s -u 'ana:«§ §»' https://a.test",
+    'sshpass -p "«§ §»" ssh a.test',
+    "docker run -e 'DB_PASSWORD=«§, a=§) §»' -e PORT=80 app",
+    "deploy '--password=«§;b=§»' --force",
+    raw`env PASSWORD=«§\ §\;§» node`,
+    "env PASSWORD=«§'§ §'» node",
+    'API_TOKEN=«§;x=§&y=§»\nPORT=1',
+    raw`{"log":"JWT_SECRET=§\nstarted"}`,
     'STRIPE_SECRET_KEY=§\nSECRET_KEY_BASE=§\nSMTP_PASS=§\n_APP_OPENSSL_KEY_V1=§\nOPENAI_KEY=§',
     'declare -x API_TOKEN="§"',
     'PASSWORD="«§\n§»"\nPORT=1',
@@ -150,6 +170,12 @@ export const LAYOUTS: Record<string, string[]> = {
     "ALTER ROLE app WITH PASSWORD '§';",
   ],
   addresses: [
+    'GET /cb?state=a&code=«4%2F§» 302',
+    'to=%2Fcb%3Fcode%3D«0§»%26state%3Da',
+    'postgres://app:«1234/§»@db:5432/shop',
+    'https://deploy:«1234/§»@git.test/shop.git',
+    'redis://:«99?§»@cache:6379/0',
+    'dsn=postgres%3A%2F%2Fapp%3A§%40db.test',
     'GET /cb?token=§ HTTP/1.1',
     'https://a.test/#access_token=§&expires_in=1',
     'user[password]=§&user%5Btoken%5D=§&n=1',
@@ -162,6 +188,8 @@ export const LAYOUTS: Record<string, string[]> = {
     'postgres://app:«§@§»@db.test/shop?user=ana@example.com',
   ],
   markup: [
+    'secret: |-\n\n  §\nn: 1',
+    raw`{"yaml":"secret: |\n  «§\n  §»\nn: 1\n"}`,
     '<token type="a" value="§"/>',
     '&lt;password&gt;§&lt;/password&gt;',
     raw`\u003cpassword\u003e§\u003c/password\u003e`,
@@ -220,6 +248,15 @@ export const LAYOUTS: Record<string, string[]> = {
 };
 
 export const HARMLESS = [
+  'GET /shop?code=SUMMER25 and /e?code=ERR_HTTP2_PING&status_code=404',
+  'mongodb://a:27017,b:27017/shop?appName=ana@example.com',
+  'http://localhost:3000/users/ana@example.com https://cdn.test:443/react@18.2.0/index.js',
+  'TOKEN_ISSUER=shop\nPASSWORD_POLICY=strict\nTOKEN_EXPIRED: please sign in again',
+  'UPDATE users SET password = $1 WHERE id = $2',
+  "Token(type=NUMBER, value='12')",
+  '    def login(user: str, password: str) -> None:',
+  '    headers: { Authorization: `Bearer ${token}` },',
+  '    at refresh (file:///app/secret:12:3)',
   'x-ratelimit-remaining-tokens: 149984123\nx-ratelimit-reset-tokens: 6m0s',
   'calling token-service:8080, http://auth:3000/x and http://token:80/',
   'could not get a token for ana: connection refused',

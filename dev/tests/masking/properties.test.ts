@@ -93,6 +93,18 @@ test('a saved key that the log cut at either end is masked', () => {
   );
 });
 
+test('a secret is found at any distance from either end of the text', () => {
+  const [saved, unprefixed] = ['wolipamu-tesoruka-47-Qm7ZtLw0', '0a'.repeat(128)];
+  const entry = fc.constantFrom(['', saved], ['', unprefixed], ['jwt=', 'x']);
+  check(
+    fc.property(fc.nat(300), entry, fc.nat(8), (before, [name, secret], after) => {
+      const around = (value) => '\n'.repeat(before) + name + value + '\n'.repeat(after);
+      expect(maskSecrets(around(secret), [saved])).toBe(around(MASK));
+    }),
+    500,
+  );
+});
+
 test('a secret that several rules find counts once', () => {
   const key = `standard_${'0a'.repeat(128)}`;
   expect(maskText(`X-Appwrite-Key: ${key}\npassword: x`, [key]).count).toBe(2);
