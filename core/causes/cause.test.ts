@@ -36,6 +36,16 @@ test.each([
   'java.lang.IllegalArgumentException: Invalid UUID string: «two|n/a»',
   'row 1 is invalid«|\nrow 2 is invalid\nrow 9 is invalid»',
   '{"level":50,"time":«1799347869326|1799347870001»,"reqId":"«abc|xyz»","msg":"charge failed"}',
+  'Error: lock «kXbQzLmPwRtY|cus_abcdEfghijKlmnopQr» is held',
+  'Error: cannot resize «cat.png|IMG_2231.jpeg»',
+  'Error: 500 Server Error for url: https://a.test/users/«ana|bo»',
+  'Error: «1 item|503 items» failed, ended with «404|12» errors',
+  'Error: bad signature «aGVs+bG8/d29y=|Zm9v/YmFy+ab==»',
+  'Error: closed since «March 3, 2026 9:00 AM|May 1, 2026 11:00 PM»',
+  "TypeError: must be a number. Received type string ('«a|b c»')",
+  'java.lang.IllegalArgumentException: No enum constant shop.Plan.«GOLD|silver»',
+  "panic: invalid character '«<|B»' looking for beginning of value",
+  traceback('read', "ValueError: unknown colour '«teal|n/a»'"),
 ])('one cause: %j', (text) => {
   const [one, other] = bothOf(text);
   expect(keyOf(one)).toBe(keyOf(other));
@@ -62,6 +72,15 @@ test.each([
   '  + Exception Group Traceback (most recent call last):\n  |   File "/a.py", line 1, in a\n  | ExceptionGroup: x (1 sub-exception)\n  +-+---------------- 1 ----------------\n    | «ValueError|KeyError»: 1',
   'Process exited with code «1|137»',
   'run failed\n«the disk is full|no such customer»',
+  '«NoSuchMethodError|NoSuchElementException»: none',
+  'TypeError: db.«getUserById|getOrderById» is not a function',
+  'Error: GET /rates -> «404|502»',
+  'Error: mail failed («401|429»)',
+  "Error: query failed\n    at a (/a.js:1:1) {\n  code: '«P2002|P2025»'\n}",
+  "Error: unknown column '«total|email»'",
+  "/a.rb:1:in `/': divided by 0 (ZeroDivisionError)\n\tfrom /a.rb:1:in `«mean|share»'",
+  traceback('read', "ModuleNotFoundError: No module named '«boto3|psycopg2»'"),
+  traceback('read', 'ValidationError: 1 validation error for Order\n«email|total»\n  Required'),
 ])('two causes: %j', (text) => {
   const [one, other] = bothOf(text);
   expect(keyOf(one)).not.toBe(keyOf(other));

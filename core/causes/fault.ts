@@ -11,6 +11,7 @@ export interface Fault {
 
 const TROUBLE =
   /error|fail|fatal|exception|panic|invalid|cannot|could not|unable|denied|refused|rejected|exceeded|missing|not found|timed? ?out/i;
+const GOES_ON = /(?::|validation errors? for \w+)$/;
 const MOST_DETAILS = 4;
 
 /** Null when there is no output. */
@@ -67,10 +68,10 @@ function fromLog(lines: Line[]): Fault {
   return { headline, messages: [headline, ...details, ...texts.slice(-1)], frame: '' };
 }
 
-/** A message that ends in a colon goes on below. */
+/** A message that ends in a colon goes on below, and so does Pydantic's, with the field at fault. */
 function continuation(lines: Line[], index: number): string[] {
   const next = lines[index + 1];
-  return lines[index]?.text.endsWith(':') && next?.role === 'text' ? [next.text] : [];
+  return GOES_ON.test(lines[index]?.text ?? '') && next?.role === 'text' ? [next.text] : [];
 }
 
 function textsOf(lines: Line[], role: LineRole): string[] {

@@ -12,12 +12,16 @@ const FRAME_PATTERNS = {
 /** Frames of the runtime and of packages, which many unrelated faults pass through. */
 const LIBRARY =
   /node_modules|node:|(?:site|dist)-packages|\/lib\/python|<frozen|\/vendor\/|\/gems\/|\/lib\/ruby\/|<internal:|dart:|package:|ext:|deno\.land|\((?:<anonymous>|native|index )|\/server\/src\/server\.|^(?:javax?|jdk|sun|kotlinx?|okhttp3|io\.appwrite|com\.(?:google|fasterxml)|System|Microsoft|runtime|net\/http)\.|^panic$/;
+/** Ruby gives a built-in method the file and line of its caller. */
+const RUBY_BUILT_IN =
+  /\.rb (?:\w+[#.])?(?:\W+|fetch|Integer|Float|each|map|sum|read|open|require)$/;
 
 /** The function and file that a stack frame names: empty for a library's, null for another line. */
 export function frameOf(line: string): string | null {
   for (const framePattern of Object.values(FRAME_PATTERNS)) {
     const frame = framePattern.exec(line)?.slice(1).join(' ').trim();
-    if (frame !== undefined) return LIBRARY.test(frame) ? '' : withoutPosition(frame);
+    if (frame === undefined) continue;
+    return LIBRARY.test(frame) || RUBY_BUILT_IN.test(frame) ? '' : withoutPosition(frame);
   }
   return null;
 }

@@ -39,7 +39,7 @@ const QUOTED_SOURCE = /^.*\r?\n(?=[ \t~]*\^[\^~]*\r?$)/gm;
 const ROLES: [RegExp, LineRole][] = [
   [pattern()`^${anyOf(Object.values(NOISE))}`, 'noise'],
   [CAUSE_PREFIX, 'cause'],
-  [/^"?(?:code|type|status|statusCode|reason|message|Error Code)"?: /, 'detail'],
+  [/^"?(?:code|type|status|statusCode|reason|message|Error Code|Tried calling)"?: /, 'detail'],
   [
     /^(?:Uncaught |panic: |(?:[Ff]atal |Parse )?error: |[\w.$\\:]*(?:Error|Exception)(?: ?\[\w+\]| \(\w+\))?(?::|$))/,
     'error',
