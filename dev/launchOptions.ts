@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const optionsSchema = z.object({
   fleet: z.enum(['none', 'small', 'large']).catch('small'),

@@ -1,5 +1,5 @@
 import { compareVersions, type Failure, failureOf, ServerError } from '@midwatch/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { CallOptions, ScopeFinding, ServerReader } from '../ServerClient';
 import { bodyOf, isRefusal } from './answers';
 import type { Api } from './api';

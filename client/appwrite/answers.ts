@@ -6,7 +6,7 @@ import {
   SECOND,
   ServerError,
 } from '@midwatch/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requestedWaitMs } from '../http/rateLimit';
 import type { HttpReply } from '../http/transport';
 import type { Timing } from '../ServerClient';

@@ -7,7 +7,7 @@ import type {
   Relation,
   StoredDocument,
 } from '@midwatch/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { optionalText } from './wire';
 
 /** What parseJson gives needs no second walk. */

@@ -1,5 +1,5 @@
 import { type Execution, type ServerFunction, TOTAL_CAP } from '@midwatch/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ExecutionFilter, ServerReader } from '../ServerClient';
 import type { Api } from './api';
 import { listOf, readPage } from './paging';

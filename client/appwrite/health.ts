@@ -1,5 +1,5 @@
 import { SECOND } from '@midwatch/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ServerReader } from '../ServerClient';
 import { bodyOf } from './answers';
 import type { Api } from './api';

@@ -1,5 +1,5 @@
 import { type Page, TOTAL_CAP } from '@midwatch/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { PageOptions } from '../ServerClient';
 import { type Answer, bodyOf } from './answers';
 import type { Api } from './api';

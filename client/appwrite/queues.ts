@@ -6,7 +6,7 @@ import {
   type QueueName,
   QUEUES,
 } from '@midwatch/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { DEADLINE_MS } from '../http/transport';
 import type { CallOptions, QueueOptions, ServerReader } from '../ServerClient';
 import { type Answer, bodyOf } from './answers';

@@ -1,5 +1,5 @@
 import { failureOf } from '@midwatch/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { CallOptions, Timing } from '../ServerClient';
 import { bodyOf } from './answers';
 import type { Api } from './api';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** A date as Appwrite writes it, in milliseconds. */
 export const instant = z.string().transform(Date.parse).pipe(z.number());

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { type Server, serverSchema } from '../model';
 import { type EndpointReading, isCloudEndpoint, isSameHost, readEndpoint } from './endpoint';
 import { cleanPasted, looksLikeKey } from './pasted';

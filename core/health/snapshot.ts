@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { type Failure, failureKindSchema, SERVICE_NAMES } from '../model';
 import { QUEUE_NAMES, type QueueDepth } from '../queues/catalog';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const serverSchema = z.object({
   /** A changed endpoint or project gets a new ID, so nothing kept under the old one carries over. */

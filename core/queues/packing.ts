@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { SECOND } from '../model';
 import { splitAtGaps } from './history';
 import type { QueueHistory } from './report';

@@ -7,7 +7,7 @@ import {
   writeRecordOrNotify,
   type Runtime,
 } from '@midwatch/state';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { seedQueueHistory } from '../queue-history';
 import { endpointOf, readGauge } from '../server';

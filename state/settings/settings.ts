@@ -1,5 +1,5 @@
 import { IDLE_TIMEOUTS_MIN } from '@midwatch/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createStore, useStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { perRuntime, useRuntime } from '../runtime';

@@ -9,6 +9,7 @@ export const Text = styled(BaseText, {
   // As on a phone. A browser would centre it inside a button, and squeeze it in a row.
   textAlign: 'left',
   flexShrink: 0,
+  minWidth: 0,
   variants: {
     variant: {
       largeTitle: { fontFamily: 'bold', fontSize: 32, lineHeight: 1.2, letterSpacing: -0.6 },

@@ -52,7 +52,7 @@ function orders(now: number, users: User[]): CollectionSeed {
         relationType: 'oneToMany',
         twoWay: true,
         twoWayKey: 'order',
-        onDelete: 'cascade',
+        onDelete: 'setNull',
       },
     ],
     documents: orderNumbers().map((order, index) => ({

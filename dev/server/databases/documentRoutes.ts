@@ -1,6 +1,6 @@
 import { type JsonValue, parseJson } from '@midwatch/core';
 import { Hono } from 'hono';
-import { z } from 'zod';
+import * as z from 'zod';
 import {
   allow,
   ApiError,

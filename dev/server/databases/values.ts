@@ -1,5 +1,5 @@
 import type { JsonValue } from '@midwatch/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { wireTime } from '../protocol';
 import type { AttributeSeed } from './seed';
 import type { Row } from './store';

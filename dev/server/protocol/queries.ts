@@ -1,5 +1,5 @@
 import { parseJson, type JsonValue } from '@midwatch/core';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { AppContext } from './context';
 import { ApiError, invalidParam, invalidQuery } from './errors';

@@ -21,7 +21,7 @@ import {
 } from '@midwatch/ui';
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from 'zod';
 import { DiscardGuard } from '../../common';
 import { mistakeWords, t } from '../strings';
 import { useLeaveWhen } from '../useLeaveWhen';
