@@ -46,6 +46,7 @@ test.each([
   'java.lang.IllegalArgumentException: No enum constant shop.Plan.«GOLD|silver»',
   "panic: invalid character '«<|B»' looking for beginning of value",
   traceback('read', "ValueError: unknown colour '«teal|n/a»'"),
+  traceback('read', "ValueError: bad payload «{'a': 1}|{}»"),
 ])('one cause: %j', (text) => {
   const [one, other] = bothOf(text);
   expect(keyOf(one)).toBe(keyOf(other));
@@ -81,6 +82,8 @@ test.each([
   "/a.rb:1:in `/': divided by 0 (ZeroDivisionError)\n\tfrom /a.rb:1:in `«mean|share»'",
   traceback('read', "ModuleNotFoundError: No module named '«boto3|psycopg2»'"),
   traceback('read', 'ValidationError: 1 validation error for Order\n«email|total»\n  Required'),
+  'Error: missing variable «S3_BUCKET|AUTH0_DOMAIN»',
+  'Error: rejected {"error":"«expired|declined»"}',
 ])('two causes: %j', (text) => {
   const [one, other] = bothOf(text);
   expect(keyOf(one)).not.toBe(keyOf(other));

@@ -26,6 +26,7 @@ export const NAME_WITH_DIGITS = anyOf([
   /\b[a-z]+\d is not (?:defined|a function)/,
 ]);
 
+const ENVIRONMENT_VARIABLE = /^(?:[A-Z]+\d?_)+[A-Z]{2,}$/;
 const PREFIXED_ID = /^[a-z]{2,5}_(?=[a-z]*[A-Z])[A-Za-z]{14,}$/;
 const PRONOUNCEABLE = /^(?=.*[aeiouyAEIOUY])(?!.*[^aeiouyAEIOUY]{5})[A-Za-z][a-z]+$/;
 const ABBREVIATION = pattern(
@@ -34,6 +35,7 @@ const ABBREVIATION = pattern(
 
 /** A number, or an ID: a word with digits, or one whose case changes where no name's would. */
 export function isVarying(word: string): boolean {
+  if (ENVIRONMENT_VARIABLE.test(word)) return false;
   if (/\d/.test(word) || PREFIXED_ID.test(word)) return true;
   if (word.length < 8 || !/[a-z][A-Z]/.test(word)) return false;
   const parts = wordsOf(word);

@@ -20,6 +20,8 @@ const VARYING = {
   )`\b(?:(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun)[a-z]{0,6},? (?:\d+ )?)?${MONTH}(?= +\d)`,
   areaCode: /\(\d{3}\)(?= \d)/g,
   base64: /(?<![\w+/])[\w+/]{10,}={1,2}(?![^\s"',.)]|["']\w)/g,
+  // An object that ends the message is its input, unless it tells of a fault itself.
+  payload: /(?<=\w:? )\{(?=["'}])(?!.*(?:err|message|msg|reason|code|status|type|detail)).*\}$/gi,
   temporaryFile: /(?<=\b(?:tmp|temp|uploads?|downloads?|exports?)\/)[^\s"':)]+/g,
   recordInPath: pattern('g')`(?<=/${RECORDS}/)[\w.%@-]+`,
   uploadedFile: pattern('gi')`(?:(?<=["'])[\w ()-]+|(?<![^\s/"'(=])[^\s/"'(=]+)\.${UPLOAD}\b`,
