@@ -3,7 +3,7 @@ import { createStore, useStore } from 'zustand';
 import { perRuntime, type Runtime } from './runtime';
 import { useRuntime } from './RuntimeProvider';
 
-export interface Presence {
+interface Presence {
   foreground: boolean;
   online: boolean;
   locked: boolean;

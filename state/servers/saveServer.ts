@@ -7,7 +7,7 @@ import { discardKey, storeKey } from './keys';
 import { installationKey, installationRecord, serverKey, serverRecord } from './ownership';
 import { SERVER_RECORD, serversOf } from './serverList';
 
-export type ServerDetails = Pick<Server, 'name' | 'kind' | 'endpoint' | 'projectId'>;
+type ServerDetails = Pick<Server, 'name' | 'kind' | 'endpoint' | 'projectId'>;
 
 const ID_LENGTH = 12;
 
@@ -96,12 +96,8 @@ function forget(runtime: Runtime, server: Server): void {
   runtime.queryClient.removeQueries({ queryKey: serverKey(server.id) });
   removeRecordsUnder(runtime, serverRecord(server.id, ''));
 
-  if (
-    serversOf(runtime)
-      .getState()
-      .some((other) => other.endpoint === server.endpoint)
-  )
-    return;
+  const remaining = serversOf(runtime).getState();
+  if (remaining.some((other) => other.endpoint === server.endpoint)) return;
   runtime.queryClient.removeQueries({ queryKey: installationKey(server) });
   removeRecordsUnder(runtime, installationRecord(server, ''));
 }

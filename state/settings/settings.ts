@@ -1,9 +1,8 @@
 import { IDLE_TIMEOUTS_MIN } from '@midwatch/core';
 import * as z from 'zod';
 import { createStore, useStore } from 'zustand';
-import { persist } from 'zustand/middleware';
 import { perRuntime, useRuntime } from '../runtime';
-import { FORMAT_VERSION, readRecord, SET_ASIDE_SUFFIX, writeRecordOrNotify } from '../storage';
+import { readRecord, wasEverWritten, writeRecordOrNotify } from '../storage';
 
 const RECORD = 'settings';
 
@@ -15,36 +14,21 @@ const settingsSchema = z.object({
   activeServerId: z.string().nullable(),
 });
 
-export type Settings = z.infer<typeof settingsSchema>;
+type Settings = z.infer<typeof settingsSchema>;
 
 export const settingsOf = perRuntime((runtime) => {
-  const { storage } = runtime.services;
-  // Defaults apply to saved settings only when those are damaged, which must not lift the lock.
-  const everSaved = [RECORD, RECORD + SET_ASIDE_SUFFIX].some(
-    (name) => storage.getString(name) !== undefined,
-  );
-  return createStore<Settings>()(
-    persist(
-      (): Settings => ({
-        autoLock: everSaved,
+  const store = createStore<Settings>(
+    () =>
+      readRecord(runtime, RECORD, settingsSchema) ?? {
+        // Settings that cannot be read must not lift the lock.
+        autoLock: wasEverWritten(runtime, RECORD),
         idleTimeoutMin: 1,
         isPro: false,
         activeServerId: null,
-      }),
-      {
-        name: RECORD,
-        version: FORMAT_VERSION,
-        storage: {
-          getItem: (name) => {
-            const state = readRecord(runtime, name, settingsSchema);
-            return state && { state, version: FORMAT_VERSION };
-          },
-          setItem: (name, { state }) => writeRecordOrNotify(runtime, name, state),
-          removeItem: (name) => storage.remove(name),
-        },
       },
-    ),
   );
+  store.subscribe((settings) => writeRecordOrNotify(runtime, RECORD, settings));
+  return store;
 });
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {

@@ -2,33 +2,37 @@ import * as z from 'zod';
 import type { Runtime } from '../runtime';
 import { reportStorageTrouble } from './trouble';
 
-export const FORMAT_VERSION = 1;
-export const SET_ASIDE_SUFFIX = '.unreadable';
+const FORMAT_VERSION = 1;
+const SET_ASIDE_SUFFIX = '.unreadable';
 
-const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), state: z.unknown() });
+const envelopeSchema = z.object({ version: z.int().positive(), state: z.unknown() });
 
-/** Null if there is no such record. An unreadable one is set aside, with a notice. */
+/** Null if there is no such record or, with a notice, if it cannot be read. */
 export function readRecord<Value>(
   runtime: Runtime,
   name: string,
   schema: z.ZodType<Value>,
 ): Value | null {
-  const text = runtime.services.storage.getString(name);
+  const { storage } = runtime.services;
+  const text = storage.getString(name);
   if (text === undefined) return null;
   try {
-    return schema.parse(envelopeSchema.parse(JSON.parse(text)).state);
+    const { version, state } = envelopeSchema.parse(JSON.parse(text));
+    // One from a later release stays where that release will look for it.
+    if (version <= FORMAT_VERSION) return schema.parse(state);
   } catch {
-    setAside(runtime, name, text);
-    return null;
+    tryWriting(runtime, () => {
+      storage.set(name + SET_ASIDE_SUFFIX, text);
+      storage.remove(name);
+    });
   }
+  reportStorageTrouble(runtime, 'unreadable');
+  return null;
 }
 
-function setAside(runtime: Runtime, name: string, text: string): void {
-  reportStorageTrouble(runtime, 'unreadable');
-  withNoticeOnFailure(runtime, () => {
-    runtime.services.storage.set(name + SET_ASIDE_SUFFIX, text);
-    runtime.services.storage.remove(name);
-  });
+/** True also for a record that has been set aside. */
+export function wasEverWritten({ services: { storage } }: Runtime, name: string): boolean {
+  return (storage.getString(name) ?? storage.getString(name + SET_ASIDE_SUFFIX)) !== undefined;
 }
 
 /** Throws if the device refuses the write. */
@@ -36,22 +40,32 @@ export function writeRecord(runtime: Runtime, name: string, state: unknown): voi
   runtime.services.storage.set(name, JSON.stringify({ version: FORMAT_VERSION, state }));
 }
 
-/** For writes that no screen waits on: a failure becomes a notice on Home, and the app goes on. */
-export function writeRecordOrNotify(runtime: Runtime, name: string, state: unknown): void {
-  withNoticeOnFailure(runtime, () => writeRecord(runtime, name, state));
+/** For writes that no screen waits on: a failure becomes a notice on Home, and gives false. */
+export function writeRecordOrNotify(runtime: Runtime, name: string, state: unknown): boolean {
+  return tryWriting(runtime, () => writeRecord(runtime, name, state));
+}
+
+/** The same, for a record whose outdated copy would mislead the next launch. */
+export function writeRecordOrDrop(runtime: Runtime, name: string, state: unknown): void {
+  if (!writeRecordOrNotify(runtime, name, state)) removeRecord(runtime, name);
 }
 
 export function removeRecordsUnder(runtime: Runtime, prefix: string): void {
-  const { storage } = runtime.services;
-  for (const name of storage.getAllKeys()) {
-    if (name.startsWith(prefix)) withNoticeOnFailure(runtime, () => storage.remove(name));
+  for (const name of runtime.services.storage.getAllKeys()) {
+    if (name.startsWith(prefix)) removeRecord(runtime, name);
   }
 }
 
-function withNoticeOnFailure(runtime: Runtime, write: () => void): void {
+function removeRecord(runtime: Runtime, name: string): void {
+  tryWriting(runtime, () => runtime.services.storage.remove(name));
+}
+
+function tryWriting(runtime: Runtime, write: () => void): boolean {
   try {
     write();
+    return true;
   } catch {
     reportStorageTrouble(runtime, 'writeFailed');
+    return false;
   }
 }

@@ -1,7 +1,7 @@
 import { createStore, useStore } from 'zustand';
 import { perRuntime, type Runtime, useRuntime } from '../runtime';
 
-export type StorageTrouble = 'unreadable' | 'writeFailed';
+type StorageTrouble = 'unreadable' | 'writeFailed';
 
 export const storageTroublesOf = perRuntime(() => createStore<StorageTrouble[]>(() => []));
 
