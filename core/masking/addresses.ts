@@ -1,4 +1,4 @@
-import { anyOf, atEach, lookBack, pattern, secretOf, skip, type Span } from './scan';
+import { anyOf, lookBack, pattern, secretOf, skip, type Span } from './scan';
 import { looksRandom } from './words';
 
 const SLASHES = /:(?:\/\/|\\\/\\\/)/;
@@ -19,14 +19,17 @@ const REST_OF_ADDRESS = /[^\s"]*/y;
 
 /** The password in `scheme://user:password@host`, or a token that stands in the user's place. */
 export function findInAddresses(text: string): Span[] {
-  const addresses = atEach(text, '@', (index) => ({
-    start: index - lookBack(START_OF_ADDRESS, text, index).length,
-    end: skip(REST_OF_ADDRESS, text, index),
-  }));
-  return addresses.flatMap(({ start, end }) => {
-    const address = text.slice(start, end);
-    if (!SLASHES.test(address)) return [];
+  const spans: Span[] = [];
+  // An @ is far rarer than ://, so only the addresses that hold one are read.
+  for (let at = text.indexOf('@'); at >= 0; at = text.indexOf('@', at)) {
+    const start = at - lookBack(START_OF_ADDRESS, text, at).length;
+    at = skip(REST_OF_ADDRESS, text, at);
+    const address = text.slice(start, at);
+    if (!SLASHES.test(address)) continue;
     const tokens = [...address.matchAll(LONE_USER)].filter(([, user = '']) => looksRandom(user));
-    return [...tokens, ...address.matchAll(PASSWORD)].map((match) => secretOf(match, start));
-  });
+    for (const match of [...tokens, ...address.matchAll(PASSWORD)]) {
+      spans.push(secretOf(match, start));
+    }
+  }
+  return spans;
 }

@@ -57,18 +57,6 @@ export function secretOf(match: RegExpExecArray, offset = 0): Span {
   return { start: end - (match[1] ?? match[0]).length, end };
 }
 
-/** Reads a span at each rare `mark`, which the engine finds far sooner than a pattern would. */
-export function atEach(text: string, mark: string, read: (index: number) => Span | null): Span[] {
-  const spans: Span[] = [];
-  let index = text.indexOf(mark);
-  while (index >= 0) {
-    const span = read(index);
-    if (span) spans.push(span);
-    index = text.indexOf(mark, span?.end ?? index + 1);
-  }
-  return spans;
-}
-
 /** What the group in a sticky lookbehind holds at `index`, or the empty text. */
 export function lookBack(sticky: RegExp, text: string, index: number): string {
   return matchFrom(sticky, text, index)?.[1] ?? '';
