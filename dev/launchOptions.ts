@@ -2,8 +2,8 @@ import { Platform } from 'react-native';
 import * as z from 'zod';
 
 const optionsSchema = z.object({
-  fleet: z.enum(['none', 'small', 'large']).catch('small'),
-  /** Absent where the address does not say, so that an earlier purchase stands. */
+  // These two are absent where the address does not say, so that what is stored stands.
+  fleet: z.enum(['none', 'small', 'large']).optional().catch(undefined),
   tier: z.enum(['free', 'pro']).optional().catch(undefined),
   ads: z.enum(['fill', 'nofill', 'error', 'hang', 'throw']).catch('fill'),
 });
@@ -15,7 +15,7 @@ export function readLaunchOptions(): LaunchOptions {
   if (Platform.OS !== 'web') return optionsSchema.parse({});
   const query = new URLSearchParams(window.location.search);
   const [visit] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
-  // A reload is a relaunch, which must not take back what was bought since.
-  if (visit?.type === 'reload') query.delete('tier');
+  // A reload is a relaunch, which must not take back what was bought or cleared since.
+  if (visit?.type === 'reload') ['fleet', 'tier'].forEach((name) => query.delete(name));
   return optionsSchema.parse(Object.fromEntries(query));
 }

@@ -56,11 +56,11 @@ export async function clearDemoServers(runtime: Runtime): Promise<void> {
   await Promise.all(demoServers.map((server) => removeServer(runtime, server)));
 }
 
-/** Call it at every launch. Only the very first one seeds, so that cleared servers stay away. */
-export async function seedFleet(runtime: Runtime, size: FleetSize): Promise<void> {
+/** Call it at every launch. Unasked, only the very first one seeds, so that cleared servers stay away. */
+export async function seedFleet(runtime: Runtime, asked?: FleetSize): Promise<void> {
   const start = readRecord(runtime, START_RECORD, z.number());
   demoClock.start = start ?? Date.now();
-  if (start !== null) return;
-  writeRecordOrNotify(runtime, START_RECORD, demoClock.start);
+  const size = asked ?? (start === null ? 'small' : 'none');
+  if (start === null) writeRecordOrNotify(runtime, START_RECORD, demoClock.start);
   if (serversOf(runtime).getState().length === 0) await addDemoServers(runtime, size);
 }
