@@ -18,7 +18,9 @@ const phone = (platform, testMatch) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  maxWorkers: '100%',
+  // On a cold cache, the first test that draws a screen also compiles the whole app.
+  testTimeout: 240_000,
   projects: [
     // jest-expo's fetch reaches no socket, so all that draws nothing runs under plain Node.
     {
