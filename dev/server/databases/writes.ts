@@ -98,7 +98,7 @@ function resolveRelated(dialect: Dialect, table: Table, item: JsonValue): Row[] 
 function store(dialect: Dialect, table: Table, row: Row, { data, permissions }: Payload): void {
   const before = fingerprint(table, row);
   const written = usableAttributes(table)
-    .filter(({ key }) => key in data)
+    .filter(({ key }) => key in data || row.values[key] === null)
     .map((attribute) => [attribute.key, storedValue(attribute, data[attribute.key] ?? null)]);
   row.values = { ...row.values, ...Object.fromEntries(written) };
   row.permissions = permissions ?? row.permissions;
