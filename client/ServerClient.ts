@@ -36,6 +36,8 @@ export interface CallOptions {
   signal?: AbortSignal;
   /** Leave it out for what the user tapped, which bypasses the slots. */
   lane?: Lane;
+  /** A longer reply is given up as `tooLarge`. */
+  maxBytes?: number;
 }
 
 export interface PageOptions extends CallOptions {
@@ -71,15 +73,16 @@ export type ScopeFinding =
 
 export interface ExecutionFilter {
   functionId: string;
+  /** As stored. From 1.9 the server would otherwise pass off overdue runs as failed. */
   statuses: readonly ExecutionStatus[];
-  /** From 1.9, "failed" also matches overdue runs, unless their own statuses are ruled out. */
-  except?: readonly ExecutionStatus[];
   createdAfter?: number;
   createdBefore?: number;
 }
 
 export interface DocumentQuery extends CollectionPath {
   conditions?: readonly Condition[];
+  /** Only these documents, of which there may be 1 to 100. */
+  ids?: readonly string[];
   sort?: Sort;
 }
 
@@ -107,7 +110,7 @@ export interface ServerReader {
     service: ServiceName,
     options?: CallOptions,
   ): Promise<Timing & { status: 'pass' | 'fail' }>;
-  /** One entry a queue. A failure is such an entry, so this never rejects. */
+  /** One entry a queue. A failure is such an entry, so this never rejects. After a timeout, no more are sent. */
   queues(options?: QueueOptions): Promise<QueueDepth[]>;
   /** Holds only the counts that could be read. */
   failedJobs(options?: Omit<QueueOptions, 'onDepth'>): Promise<Partial<Record<QueueName, number>>>;

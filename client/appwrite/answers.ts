@@ -71,13 +71,14 @@ export function bodyOf<Body>({ text, failure }: Answer, schema: z.ZodType<Body>)
 
 /** Whether the server turned the request down, as opposed to failing or not answering. */
 export function isRefusal({ httpStatus = 0, kind }: Failure): boolean {
-  return httpStatus >= 400 && httpStatus < 500 && kind !== 'rateLimited';
+  return httpStatus >= 400 && kind !== 'serverError' && kind !== 'rateLimited';
 }
 
 function kindOf({ status, text }: HttpReply, { type = '', message = '' }: ErrorBody): FailureKind {
   if (status < 400) return 'redirect';
   if (status === 429) return 'rateLimited';
-  if (status >= 500) return 'serverError';
+  // With a 408 the server says that its own work timed out.
+  if (status >= 500 || status === 408) return 'serverError';
 
   const named = KIND_BY_ERROR_TYPE.find(([pattern]) => pattern.test(type))?.[1] ?? 'refused';
   // 1.5 takes a key that it does not know for a guest.

@@ -1,12 +1,13 @@
-import { failureOf, ServerError, stringifyJson } from '@midwatch/core';
+import { ServerError, stringifyJson } from '@midwatch/core';
 import type { z } from 'zod';
+import type { InSlot } from '../http/slots';
 import type { Transport } from '../http/transport';
 import type { CallOptions, Connection, WriteOptions } from '../ServerClient';
 import { type Answer, bodyOf, toAnswer } from './answers';
 import { type ApiRequest, targetOf } from './requests';
 import type { Installation, SharedState } from './sharedState';
 
-type SendOptions = CallOptions & Partial<WriteOptions>;
+export type SendOptions = CallOptions & Partial<WriteOptions>;
 
 /** One project's way to its server. Every request leaves through `ask`. */
 export interface Api {
@@ -19,18 +20,16 @@ export interface Api {
 
 interface ApiSetup extends SharedState {
   transport: Transport;
+  inPhoneSlot: InSlot;
   allowLoopbackHttp: boolean;
 }
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const HEADER_VALUE = /^[!-~]+$/;
 
-/** Requests that left together time out together. Their caller gets this long to drop the rest. */
-const REST_AFTER_TIMEOUT_MS = 200;
-
 export function createApi(connection: Connection, setup: ApiSetup): Api {
   const { endpoint, projectId } = connection;
-  const { transport, host, installation, projectPause } = setup;
+  const { transport, inPhoneSlot, host, installation, projectPause } = setup;
   const { protocol, hostname } = new URL(endpoint);
   const secure = protocol === 'https:' || (setup.allowLoopbackHttp && LOOPBACK.test(hostname));
 
@@ -49,24 +48,28 @@ export function createApi(connection: Connection, setup: ApiSetup): Api {
     if (retryAfterMs > 0) throw new ServerError({ kind: 'rateLimited', retryAfterMs });
   }
 
-  async function send(request: ApiRequest, { signal, beforeSend }: SendOptions): Promise<Answer> {
+  async function send(request: ApiRequest, options: SendOptions): Promise<Answer> {
+    const { signal, maxBytes } = options;
+    const { method = 'GET' } = request;
     const url = endpoint + targetOf(request);
     const body = request.body && stringifyJson(request.body);
     const key = request.anonymous ? null : await usableKey();
-    const headers = {
+    const headers: Record<string, string> = {
+      Accept: 'application/json',
+      'Cache-Control': 'no-store',
       ...request.headers,
-      ...(body && { 'Content-Type': 'application/json' }),
-      ...(key && {
-        'X-Appwrite-Project': projectId,
-        'X-Appwrite-Key': key,
-        // Later servers convert their replies down to this shape.
-        'X-Appwrite-Response-Format': '1.8.0',
-      }),
     };
+    if (body) headers['Content-Type'] = 'application/json';
+    if (key) {
+      headers['X-Appwrite-Project'] = projectId;
+      headers['X-Appwrite-Key'] = key;
+      // Later servers convert their replies down to this shape.
+      headers['X-Appwrite-Response-Format'] = '1.8.0';
+    }
 
     checkMayLeave(signal);
-    beforeSend?.();
-    const reply = await transport({ method: request.method ?? 'GET', url, headers, body, signal });
+    options.beforeSend?.();
+    const reply = await transport({ method, url, headers, body, signal, maxBytes });
 
     const answer = toAnswer(reply, key ? [key] : []);
     if (!answer.failure) installation.lastSuccessAt = Date.now();
@@ -79,16 +82,7 @@ export function createApi(connection: Connection, setup: ApiSetup): Api {
 
   async function ask(request: ApiRequest, options: SendOptions = {}): Promise<Answer> {
     checkMayLeave(options.signal);
-    if (!options.lane) return send(request, options);
-
-    await host.slots.take(options.lane, options.signal);
-    const answer = send(request, options);
-    answer.then(host.slots.release, (error) => {
-      if (failureOf(error).kind === 'timeout')
-        setTimeout(host.slots.release, REST_AFTER_TIMEOUT_MS);
-      else host.slots.release();
-    });
-    return answer;
+    return host.inSlot(options, () => inPhoneSlot(options, () => send(request, options)));
   }
 
   return {

@@ -1,4 +1,5 @@
 import type { Fetch } from '../http/fetchAdapter';
+import { createSlots } from '../http/slots';
 import { createTransport } from '../http/transport';
 import type { MakeClient } from '../ServerClient';
 import { accessCalls } from './access';
@@ -17,15 +18,33 @@ interface ClientSetup {
   fetch: Fetch;
   /** Whether plain HTTP may be sent to this very machine. */
   allowLoopbackHttp: boolean;
+  /** React Native's `Platform.OS`. */
+  platform?: string;
 }
 
+/**
+ * Android sends 64 requests at once, and a few of those are left for taps. Any more would wait with
+ * their clocks running, so that sixteen hanging servers made all the others look Down.
+ */
+const SLOTS_ON_ANDROID = 56;
+
 /** Clients from one maker share each host's slots, and what has been learnt about it. */
-export function createAppwriteClients({ fetch, allowLoopbackHttp }: ClientSetup): MakeClient {
+export function createAppwriteClients({
+  fetch,
+  allowLoopbackHttp,
+  platform,
+}: ClientSetup): MakeClient {
   const transport = createTransport(fetch);
+  const inPhoneSlot = createSlots(platform === 'android' ? SLOTS_ON_ANDROID : Infinity);
   const sharedWith = createSharedState();
 
   return (connection) => {
-    const api = createApi(connection, { ...sharedWith(connection), transport, allowLoopbackHttp });
+    const api = createApi(connection, {
+      ...sharedWith(connection),
+      transport,
+      inPhoneSlot,
+      allowLoopbackHttp,
+    });
     return {
       ...accessCalls(api),
       ...healthCalls(api),

@@ -20,7 +20,10 @@ type DatabaseCalls = Pick<
 /** Valid database IDs that are also the names of routes beside them. */
 const SHADOWED_IDS = ['usage', 'transactions'];
 
-/** Any other field can be null, be rounded or change, and a cursor then skips or repeats rows. */
+/**
+ * Any other field can be rounded, change or be null, and a cursor then skips or repeats rows. Even
+ * a required one is null in the documents that are older than it.
+ */
 const CURSOR_SAFE_SORTS = ['$id', '$createdAt'];
 
 const databaseList = listOf('databases', database);
@@ -55,13 +58,14 @@ export function databaseCalls(api: Api): DatabaseCalls {
       return api.read({ path }, collection, options);
     },
 
-    async listDocuments({ conditions = [], sort, ...path }, options) {
+    async listDocuments({ conditions = [], ids, sort, ...path }, options) {
       const { documentsPath, documentList } = await dialectOf(api, options);
       // Servers break ties by insertion order, so one sort field gives a stable order.
       const order = sort ? [orderBy(sort.field, sort.direction)] : [];
+      const among = ids ? [where('$id', 'equal', ...ids)] : [];
       const request = {
         path: documentsPath(path),
-        queries: [...conditions.map(toQuery), ...order],
+        queries: [...conditions.map(toQuery), ...among, ...order],
         byOffset: sort && !CURSOR_SAFE_SORTS.includes(sort.field),
       };
       return unlessGuest(api, readPage(api, request, documentList, options), options);

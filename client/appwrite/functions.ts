@@ -86,14 +86,19 @@ export function functionCalls(
   };
 }
 
+/** From 1.9 the first filter that names "failed" also lets overdue runs in. A second is taken as it is. */
+function storedStatusIn(statuses: ExecutionFilter['statuses']): Query[] {
+  const filter = where('status', 'equal', ...statuses);
+  return statuses.every((status) => status === 'failed') ? [filter, filter] : [filter];
+}
+
 function executionsRequest(filter: ExecutionFilter, ...more: Query[]): ApiRequest {
   const created = (method: string, time?: number): Query[] =>
     time === undefined ? [] : [where('$createdAt', method, new Date(time).toISOString())];
   return {
     path: ['functions', filter.functionId, 'executions'],
     queries: [
-      where('status', 'equal', ...filter.statuses),
-      ...(filter.except ?? []).map((status) => where('status', 'notEqual', status)),
+      ...storedStatusIn(filter.statuses),
       ...created('greaterThan', filter.createdAfter),
       ...created('lessThan', filter.createdBefore),
       ...more,

@@ -5,12 +5,13 @@ import {
   type QueueDepth,
   type QueueName,
   QUEUES,
+  ServerError,
 } from '@midwatch/core';
 import * as z from 'zod';
 import { DEADLINE_MS } from '../http/transport';
 import type { CallOptions, QueueOptions, ServerReader } from '../ServerClient';
 import { type Answer, bodyOf } from './answers';
-import type { Api } from './api';
+import type { Api, SendOptions } from './api';
 import type { ApiRequest } from './requests';
 import { versionOf } from './version';
 
@@ -22,24 +23,41 @@ const sizeBody = z.object({ size: z.number().nonnegative() });
 
 export function queueCalls(api: Api): Pick<ServerReader, 'queues' | 'failedJobs'> {
   return {
-    queues: (options = {}) =>
-      mapQueues(api, options, async (name) => {
-        const depth = await readDepth(api, name, options);
+    queues(options = {}) {
+      const sizeAt = sizesUntilOneHangs(api, options);
+      return mapQueues(api, options, async (name) => {
+        const depth = await readDepth(sizeAt, name);
         options.onDepth?.(depth);
         return depth;
-      }),
+      });
+    },
 
     async failedJobs(options = {}) {
+      const sizeAt = sizesUntilOneHangs(api, options);
       const counts = await mapQueues(api, options, async (name) => {
         const { failedName } = QUEUES[name];
         if (!failedName) return null;
-        const request = sizeRequest(['failed', failedName]);
-        const size = await readSize(api, request, options).catch(() => null);
+        const size = await sizeAt(sizeRequest(['failed', failedName])).catch(() => null);
         return size === null ? null : ([name, size] as const);
       });
       return Object.fromEntries(counts);
     },
   };
+}
+
+type SizeAt = (request: ApiRequest) => Promise<number | null>;
+
+/** The queues share one Redis, so after one timeout the rest would each only hold a worker too. */
+function sizesUntilOneHangs(api: Api, { lane, signal }: CallOptions): SizeAt {
+  let hasHung = false;
+  function beforeSend(): void {
+    if (hasHung) throw new ServerError({ kind: 'timeout' });
+  }
+  return (request) =>
+    readSize(api, request, { lane, signal, beforeSend }).catch((error) => {
+      hasHung ||= failureOf(error).kind === 'timeout';
+      throw error;
+    });
 }
 
 /** Queues that every version has are asked at once, so the version arrives while they are read. */
@@ -64,7 +82,7 @@ function mayHave(version: string | null, name: QueueName): boolean {
   return version === null || hasQueue({ version, isMain: false }, name);
 }
 
-async function readDepth(api: Api, name: QueueName, options: CallOptions): Promise<QueueDepth> {
+async function readDepth(sizeAt: SizeAt, name: QueueName): Promise<QueueDepth> {
   const { depth } = QUEUES[name];
   if (!depth) return { name, state: 'notReported' };
   const request =
@@ -72,7 +90,7 @@ async function readDepth(api: Api, name: QueueName, options: CallOptions): Promi
       ? sizeRequest([depth.route])
       : sizeRequest(['databases'], { name: depth.byName });
   try {
-    const size = await readSize(api, request, options);
+    const size = await sizeAt(request);
     return size === null ? { name, state: 'notReported' } : { name, state: 'read', size };
   } catch (error) {
     return { name, state: 'failed', failure: failureOf(error) };
@@ -90,7 +108,7 @@ function sizeRequest(route: string[], params?: ApiRequest['params']): ApiRequest
 async function readSize(
   api: Api,
   request: ApiRequest,
-  options: CallOptions,
+  options: SendOptions,
 ): Promise<number | null> {
   const { hasRoute } = api.installation;
   const route = request.path.join('/');

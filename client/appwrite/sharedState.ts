@@ -1,6 +1,9 @@
 import { createPause, type Pause } from '../http/rateLimit';
-import { createSlots, type Slots } from '../http/slots';
+import { createSlots, type InSlot } from '../http/slots';
 import type { Connection } from '../ServerClient';
+
+/** As many connections as iOS opens to one host. More would only wait, with their clocks running. */
+const SLOTS_A_HOST = 4;
 
 /** What has been learnt about one endpoint, whichever of its projects asked. */
 export interface Installation {
@@ -13,14 +16,14 @@ export interface Installation {
 }
 
 export interface SharedState {
-  host: { slots: Slots; pause: Pause };
+  host: { inSlot: InSlot; pause: Pause };
   installation: Installation;
   projectPause: Pause;
 }
 
 /** Clients come and go with their server's record. This lasts until the next launch. */
 export function createSharedState(): (connection: Connection) => SharedState {
-  const hostAt = oneEach(() => ({ slots: createSlots(), pause: createPause() }));
+  const hostAt = oneEach(() => ({ inSlot: createSlots(SLOTS_A_HOST), pause: createPause() }));
   const installationAt = oneEach((): Installation => ({ hasRoute: new Map() }));
   const pauseOf = oneEach(createPause);
   return ({ endpoint, projectId }) => ({

@@ -6,6 +6,10 @@ export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 /** Above a full page of the largest runs that Appwrite stores. */
 export const MAX_REPLY_BYTES = 64 * 1024 * 1024;
 
+/** The only ones that the client reads. Axios goes over each header that it is given several times. */
+const WANTED_HEADERS = ['date', 'retry-after', 'x-ratelimit-reset'] as const;
+export type ReplyHeaders = Partial<Record<(typeof WANTED_HEADERS)[number], string>>;
+
 /**
  * Axios's own fetch adapter needs React Native's Request worked around, caps a reply on a phone
  * only once it has all arrived, and costs more time than the request when a whole fleet is checked.
@@ -21,15 +25,21 @@ export function fetchAdapter(fetch: Fetch): AxiosAdapter {
       credentials: 'omit',
     });
     const { status, statusText, headers } = response;
-    const data = await readText(response);
-    return { status, statusText, headers: Object.fromEntries(headers), data, config };
+    const data = await readText(response, headers, config.maxContentLength ?? MAX_REPLY_BYTES);
+    const wanted: ReplyHeaders = {};
+    for (const name of WANTED_HEADERS) {
+      const value = headers.get(name);
+      if (value) wanted[name] = value;
+    }
+    return { status, statusText, headers: wanted, data, config };
   };
 }
 
-async function readText(response: Response): Promise<string> {
-  const declaredBytes = Number(response.headers.get('content-length'));
-  checkSize(declaredBytes);
-  const sizeIsKnown = declaredBytes > 0 && !response.headers.has('content-encoding');
+/** It is handed the headers because expo/fetch builds them anew each time that they are read. */
+async function readText(response: Response, headers: Headers, maxBytes: number): Promise<string> {
+  const declaredBytes = Number(headers.get('content-length'));
+  checkSize(declaredBytes, maxBytes);
+  const sizeIsKnown = declaredBytes > 0 && !headers.has('content-encoding');
   const reader = sizeIsKnown ? undefined : response.body?.getReader();
   if (!reader) return response.text();
 
@@ -38,12 +48,12 @@ async function readText(response: Response): Promise<string> {
   let bytes = 0;
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
     bytes += chunk.value.length;
-    checkSize(bytes);
+    checkSize(bytes, maxBytes);
     text += decoder.decode(chunk.value, { stream: true });
   }
   return text + decoder.decode();
 }
 
-function checkSize(bytes: number): void {
-  if (bytes > MAX_REPLY_BYTES) throw new ServerError({ kind: 'tooLarge' });
+function checkSize(bytes: number, maxBytes: number): void {
+  if (bytes > maxBytes) throw new ServerError({ kind: 'tooLarge' });
 }

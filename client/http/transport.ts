@@ -1,6 +1,6 @@
 import { type FailureKind, SECOND, ServerError } from '@midwatch/core';
 import { Axios } from 'axios';
-import { type Fetch, fetchAdapter } from './fetchAdapter';
+import { type Fetch, fetchAdapter, type ReplyHeaders } from './fetchAdapter';
 import { networkFailureKind } from './networkFailure';
 
 export const DEADLINE_MS = 10 * SECOND;
@@ -11,12 +11,13 @@ export interface HttpRequest {
   headers: Record<string, string>;
   body?: string;
   signal?: AbortSignal;
+  maxBytes?: number;
 }
 
 export interface HttpReply {
   /** 0 for a redirect in a browser, which hides the rest. */
   status: number;
-  headers: Partial<Record<string, string>>;
+  headers: ReplyHeaders;
   text: string;
   roundTripMs: number;
 }
@@ -25,11 +26,12 @@ export interface HttpReply {
 export type Transport = (request: HttpRequest) => Promise<HttpReply>;
 
 export function createTransport(fetch: Fetch): Transport {
-  // Without axios's defaults, which pass a body through JSON.parse and round 64-bit integers.
-  const axios = new Axios({ adapter: fetchAdapter(fetch) });
+  let axios: Axios | undefined;
 
-  return ({ method, url, headers, body, signal }) =>
+  return ({ method, url, headers, body, signal, maxBytes }) =>
     new Promise((resolve, reject) => {
+      // Made late, to keep axios out of the launch, and without its defaults, which round 64-bit integers.
+      axios ??= new Axios({ adapter: fetchAdapter(fetch) });
       const connection = new AbortController();
       const finish = (): void => {
         clearTimeout(deadline);
@@ -50,16 +52,17 @@ export function createTransport(fetch: Fetch): Transport {
         .request<string>({
           method,
           url,
-          headers: { ...headers, Accept: 'application/json', 'Cache-Control': 'no-store' },
+          headers,
           data: body,
           signal: connection.signal,
+          maxContentLength: maxBytes,
         })
         .then(
           (response) => {
             finish();
             resolve({
               status: response.status,
-              headers: response.headers as HttpReply['headers'],
+              headers: response.headers as ReplyHeaders,
               text: response.data,
               roundTripMs: Math.round(performance.now() - leftAt),
             });

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '../model';
 import { groupByCause } from './grouping';
 import { maskRun } from './run';
-import { failedRunList, nextPageSize, withRunFailure, withRunPage } from './runList';
+import { failedRunList, nextPageSize, withoutRunPage, withRunPage } from './runList';
 
 const NOW = Date.UTC(2027, 0, 7, 3);
 const fn = {
@@ -141,7 +141,7 @@ describe('a list of runs', () => {
 
   test('starts small again after a page has failed', () => {
     expect(
-      nextPageSize(withRunFailure(listOf([run(1), run(2)]), { kind: 'timeout' }), plenty),
+      nextPageSize(withoutRunPage(listOf([run(1), run(2)]), 6, { kind: 'timeout' }), plenty),
     ).toBe(1);
   });
 

@@ -14,6 +14,8 @@ export interface RunList {
   next: string | null;
   /** What the next page's size is judged by. Null where nothing is known. */
   lastPage: Load | null;
+  /** How many of the next runs are read one by one, having been too heavy together. */
+  singles: number;
   /** Why the latest page did not come. */
   failure: Failure | null;
 }
@@ -58,6 +60,7 @@ function emptyList(fn: ServerFunction, statuses: RunList['statuses']): RunList {
     total: undefined,
     next: null,
     lastPage: null,
+    singles: 0,
     failure: null,
   };
 }
@@ -77,8 +80,8 @@ export function hasMoreRuns({ total, next }: RunList): boolean {
 }
 
 /** A list carries whole logs, up to 2 MB a run, so pages start at one run and grow by what they weigh. */
-export function nextPageSize({ lastPage }: RunList, allowed: Load): number {
-  if (!lastPage) return 1;
+export function nextPageSize({ lastPage, singles }: RunList, allowed: Load): number {
+  if (!lastPage || singles > 0) return 1;
   const affordable = (allowed.bytes / lastPage.bytes) * lastPage.runs;
   return Math.max(
     1,
@@ -113,11 +116,17 @@ export function withRunPage(
     total: list.total ?? page.total,
     next: added.length > 0 ? page.next : null,
     lastPage: { bytes: page.bytes, runs: Math.max(weighed.length, 1) },
+    singles: Math.max(list.singles - 1, 0),
     failure: null,
   };
 }
 
-/** The page may have failed by its weight, so the next try starts small again. */
-export function withRunFailure(list: RunList, failure: Failure): RunList {
-  return { ...list, lastPage: null, failure };
+/** After a page of `asked` runs did not come. If its weight may be why, that is no failure yet. */
+export function withoutRunPage(list: RunList, asked: number, failure: Failure): RunList {
+  const mayBeTooHeavy = asked > 1 && (failure.kind === 'tooLarge' || failure.kind === 'timeout');
+  return {
+    ...list,
+    singles: Math.max(list.singles, asked),
+    failure: mayBeTooHeavy ? null : failure,
+  };
 }

@@ -10,8 +10,7 @@ import {
   nextPageSize,
   type RunList,
   type Server,
-  UNFINISHED,
-  withRunFailure,
+  withoutRunPage,
   withRunPage,
 } from '@midwatch/core';
 import { mayAsk, presenceOf, type Runtime } from '../runtime';
@@ -43,43 +42,29 @@ export async function growLists(
   const mayGoOn = (): boolean =>
     left.bytes > 0 && left.runs > 0 && mayAsk(presenceOf(runtime).getState());
 
-  function replace(old: RunList, list: RunList): void {
-    loaded = { ...loaded, lists: loaded.lists.map((other) => (other === old ? list : other)) };
-  }
-
-  async function readPage(list: RunList): Promise<void> {
-    const { fn, statuses } = list;
-    const sharers = queue.length + 1;
+  async function readPage(list: RunList, limit: number): Promise<RunList> {
     const page = await clientFor(runtime, server).listExecutions(
-      {
-        functionId: fn.id,
-        statuses,
-        except: UNFINISHED.filter((status) => !statuses.includes(status)),
-        createdAfter: start.takenAt - DAY,
-      },
-      {
-        signal,
-        after: list.next,
-        limit: nextPageSize(list, { bytes: left.bytes / sharers, runs: left.runs / sharers }),
-      },
+      { functionId: list.fn.id, statuses: list.statuses, createdAfter: start.takenAt - DAY },
+      { signal, after: list.next, limit, maxBytes: limit > 1 ? budget.bytes : undefined },
     );
     left.bytes -= page.bytes;
     left.runs -= page.items.length;
     const room = KEPT_OUTPUT_CHARS - keptOutputChars(loaded.lists);
-    const grown = withRunPage(list, { ...page, items: page.items.map(mask) }, room);
-    replace(list, grown);
-    if (hasMoreRuns(grown)) queue.push(grown);
-    if (!signal.aborted) onPage?.(loaded);
+    return withRunPage(list, { ...page, items: page.items.map(mask) }, room);
   }
 
   async function takeTurn(list: RunList): Promise<boolean> {
-    try {
-      await readPage(list);
-    } catch (error) {
-      const failure = failureOf(error);
-      replace(list, withRunFailure(list, failure));
-      if (!concernsOneFunction(failure)) return false;
-    }
+    const sharers = queue.length + 1;
+    const limit = nextPageSize(list, { bytes: left.bytes / sharers, runs: left.runs / sharers });
+    const grown = await readPage(list, limit).catch((error) =>
+      withoutRunPage(list, limit, failureOf(error)),
+    );
+    loaded = { ...loaded, lists: loaded.lists.map((other) => (other === list ? grown : other)) };
+    if (grown.failure) return concernsOneFunction(grown.failure) && mayGoOn();
+    // A smaller try goes next, so that a server that hangs is found out by one list and not by each.
+    if (grown.runs === list.runs) queue.unshift(grown);
+    else if (hasMoreRuns(grown)) queue.push(grown);
+    if (!signal.aborted) onPage?.(loaded);
     return mayGoOn();
   }
 

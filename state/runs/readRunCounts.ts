@@ -121,9 +121,8 @@ async function tallyOf(ask: Ask, fn: ServerFunction, now: number): Promise<RunTa
   );
   const stuck = await countStuck(count, oldest, fn, now);
 
-  const failedOnly = { statuses: ['failed'], except: oldest.total > 0 ? UNFINISHED : [] } as const;
   const countFailed = async (createdAfter: number, most: number): Promise<number> =>
-    most > 0 ? Math.min(await count({ ...failedOnly, createdAfter }), most) : 0;
+    most > 0 ? Math.min(await count({ statuses: ['failed'], createdAfter }), most) : 0;
   const failed = await countFailed(now - DAY, troubled < TOTAL_CAP ? troubled - stuck : TOTAL_CAP);
   return {
     failed,
@@ -143,6 +142,10 @@ async function countStuck(
 ): Promise<number> {
   const seen = items.filter((run) => isStuck(run, fn, now)).length;
   if (seen === 0 || total <= items.length) return seen;
-  const old = await count({ statuses: UNFINISHED, createdBefore: stuckBefore(fn, now) });
+  const cutOff = stuckBefore(fn, now);
+  const old =
+    total < TOTAL_CAP
+      ? total - (await count({ statuses: UNFINISHED, createdAfter: cutOff }))
+      : await count({ statuses: UNFINISHED, createdBefore: cutOff });
   return seen + Math.max(old - items.length, 0);
 }

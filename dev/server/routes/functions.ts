@@ -114,17 +114,17 @@ function listExecutions(c: AppContext): Response {
   const isOverdue = overdueTest(c, fn);
   const queries = readQueries(c);
   const asked = queries.filter(isStatusFilter).flatMap(({ values }) => values);
+  // Only the first filter that names "failed" lets overdue runs in.
+  const widened = queries.find((query) => isStatusFilter(query) && query.values.includes('failed'));
   const isAsked = (run: RunRecord): boolean =>
-    asked.length === 0 ||
-    asked.includes(run.status) ||
-    (asked.includes('failed') && isOverdue(run));
+    !widened || widened.values.includes(run.status) || isOverdue(run);
   // A caller who also names another status is told the stored one.
   const relabel = asked.every((status) => status === 'failed');
   return listReply(
     c,
     relabel ? reportingOverdue(isOverdue) : executions,
     fn.runs.filter(isAsked),
-    queries.filter((query) => !isStatusFilter(query)),
+    queries.filter((query) => query !== widened),
   );
 }
 

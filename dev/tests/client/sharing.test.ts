@@ -1,4 +1,4 @@
-import { DEADLINE_MS } from '@midwatch/client';
+import { createAppwriteClients, DEADLINE_MS } from '@midwatch/client';
 import { HOUR, MINUTE, SECOND, SERVICE_NAMES } from '@midwatch/core';
 import { createStandInNetwork, makeProject } from '../../server';
 import { connection, failureFrom, kindFrom, makerOver } from './clients';
@@ -33,6 +33,33 @@ const checkServices = (client, options?) =>
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'], now: 1.8e12 }));
 afterEach(() => jest.useRealTimers());
+
+it('starts no deadline while the platform would hold the request back', async () => {
+  const network = createStandInNetwork({ delayMs: ROUND_TRIP });
+  let [open, mostOpen] = [0, 0];
+  const makeClient = createAppwriteClients({
+    fetch: (url, init) => {
+      mostOpen = Math.max(mostOpen, (open += 1));
+      return network.fetch(url, init).finally(() => (open -= 1));
+    },
+    allowLoopbackHttp: false,
+    platform: 'android',
+  });
+  const clients = Array.from({ length: 21 }, (_, at) => {
+    const { endpoint } = network.add(`s${at}.test`, { fault: at < 20 ? 'hang' : null });
+    return makeClient(connection({ endpoint }));
+  });
+  const checks = await finished(Promise.allSettled(clients.flatMap((one) => checkServices(one))));
+  expect(mostOpen).toBeLessThan(64);
+  expect(checks.at(-1).value).toMatchObject({ status: 'pass', roundTripMs: ROUND_TRIP });
+});
+
+it('sends no more counts of failed jobs once one has hung', async () => {
+  const { client, requests } = setUp({ fault: 'hang' });
+  const only = ['mails', 'builds', 'webhooks', 'deletes', 'messaging', 'migrations'];
+  expect(await finished(client.failedJobs({ lane: 'rest', only }))).toEqual({});
+  expect(requests).toHaveLength(4);
+});
 
 describe('a host’s slots', () => {
   it('go to services, then queues, then the rest, across its projects', async () => {

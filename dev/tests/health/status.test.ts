@@ -42,6 +42,11 @@ test.each([
   ],
   ['Cloud shows some services', { version: 'cloud' }, 'healthy'],
   ['Cloud shows none', { version: 'cloud', cloudHealth: 'none' }, 'healthy: apiOnly'],
+  [
+    'a Cloud service reports its own timeout',
+    { version: 'cloud', fault: on(/db/, json(408, { type: 'database_timeout' })) },
+    'down: failing',
+  ],
   ['a Cloud service fails', { version: 'cloud', failing: ['db'] }, 'down: failing'],
   [
     'a Cloud key lacks the scope',

@@ -35,7 +35,7 @@ describe.each(VERSIONS)('on Appwrite %s', (version) => {
     expect(totalRuns(counts.functions, 'failed').count).toBe(0);
   });
 
-  test('each run is counted once', async () => {
+  test('each run is counted once, by the plainest filters alone', async () => {
     const runs = [
       ...makeRuns(2),
       makeRun({ createdAt: ago(3 * HOUR) }),
@@ -44,7 +44,8 @@ describe.each(VERSIONS)('on Appwrite %s', (version) => {
       ...makeRuns(30, { status: 'waiting', createdAt: ago(20 * MINUTE) }),
       ...makeRuns(4, { status: 'waiting', createdAt: ago(MINUTE) }),
     ];
-    expect(await tallyOf(runs, { version })).toMatchObject({
+    const fault = ({ url }) => (/notEqual|lessThan/.test(url) ? { status: 400, body: '{}' } : null);
+    expect(await tallyOf(runs, { version, fault })).toMatchObject({
       failed: 3,
       failedLastHour: 2,
       unfinished: 34,

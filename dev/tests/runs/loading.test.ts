@@ -1,3 +1,4 @@
+import { DEADLINE_MS } from '@midwatch/client';
 import {
   groupByCause,
   HOUR,
@@ -77,6 +78,36 @@ describe('a bad deploy of 5,000 failures of 2 MB', () => {
     expect(lengths()).toEqual([1, 1, 0, 0, 0, 0, 0, 0, 0, 0]);
     await loadMore();
     expect(lengths()).toEqual([1, 1, 1, 1, 0, 0, 0, 0, 0, 0]);
+  });
+});
+
+describe('a page that turns out too heavy', () => {
+  const limitOf = ({ url }) =>
+    Number(/"limit","values":\[(\d+)/.exec(decodeURIComponent(url))?.[1]);
+
+  test('is given up, and its runs are read one by one within the budget', async () => {
+    const runs = [
+      ...makeRuns(15),
+      ...makeRuns(30, { logs: ' '.repeat(500_000), createdAt: Date.now() - HOUR }),
+    ];
+    const { loaded } = await open(await oneServer([makeFunction('f', { runs })]));
+    expect(loaded().lists[0].failure).toBeNull();
+    expect(loaded().lists[0].runs.length).toBe(15 + 8);
+  });
+
+  test.each([
+    ['for the link is read one by one', (request) => limitOf(request) > 3, 13, undefined],
+    ['for the server is tried once more', ({ url }) => url.includes('cursor'), 1, 'timeout'],
+  ])('%s', async (_, hangs, count, kind) => {
+    const setup = await oneServer([makeFunction('f', { runs: makeRuns(13) })]);
+    await setup.runtime.queryClient.query(countsQuery(setup.runtime, setup.server));
+    setup.standIn.state.fault = (request) => (hangs(request) ? 'hang' : null);
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+    const opening = open(setup);
+    await jest.advanceTimersByTimeAsync(2 * DEADLINE_MS);
+    jest.useRealTimers();
+    const [list] = (await opening).loaded().lists;
+    expect([list.runs.length, list.failure?.kind]).toEqual([count, kind]);
   });
 });
 

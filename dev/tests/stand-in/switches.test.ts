@@ -101,15 +101,18 @@ test.each([
   ['1.9.6', ['failed']],
 ])('on %s an overdue run is listed among the failed as %j', async (version, asFailed) => {
   const runs = [makeRun({ status: 'waiting' })];
-  const client = clientOn(
-    createStandIn({ version, project: { functions: [makeFunction('f', { runs })] } }),
-  );
-  const listed = async (...statuses) =>
-    (await client.listExecutions({ functionId: 'f', statuses })).items.map((run) => run.status);
+  const standIn = createStandIn({ version, project: { functions: [makeFunction('f', { runs })] } });
+  async function listed(...values) {
+    const query = JSON.stringify({ method: 'equal', attribute: 'status', values });
+    const headers = { 'X-Appwrite-Project': standIn.projectId, 'X-Appwrite-Key': standIn.key };
+    const url = `https://appwrite.test/v1/functions/f/executions?queries[]=${query}`;
+    const { executions } = await (await standIn.fetch(url, { headers })).json();
+    return executions.map((run) => run.status);
+  }
   expect(await listed('failed')).toEqual(asFailed);
   expect(await listed('failed', 'waiting')).toEqual(['waiting']);
-  const trulyFailed = { functionId: 'f', statuses: ['failed'], except: ['waiting'] };
-  expect(await client.countExecutions(trulyFailed)).toBe(0);
+  const trulyFailed = { functionId: 'f', statuses: ['failed'] };
+  expect(await clientOn(standIn).countExecutions(trulyFailed)).toBe(0);
 });
 
 test('a bad deploy has 5,000 failures of 2 MB each', async () => {
