@@ -70,6 +70,13 @@ export function noServiceAnswers(services: ServiceChecks): boolean {
   return everyServiceGave(services, isNoReply);
 }
 
+/** Whether any of the latest checks found no connection, for which the phone may be to blame. */
+export function lostConnection({ services, queues }: Snapshot): boolean {
+  return [...Object.values(services), ...queues].some(
+    (check) => 'failure' in check && check.failure.kind === 'unreachable',
+  );
+}
+
 function allRefused(services: ServiceChecks): boolean {
   return everyServiceGave(services, ({ kind }) => CLOUD_REFUSALS.includes(kind));
 }

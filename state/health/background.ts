@@ -1,7 +1,8 @@
 import { type Failure, failureOf, noServiceAnswers, type Server } from '@midwatch/core';
-import { type QueryKey, QueryObserver } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
 import type { Runtime } from '../runtime';
 import { installationKey, serverKey } from '../servers';
+import { cachedState, joinOrStart } from './cache';
 import { projectsBeside, snapshotOf } from './snapshots';
 
 /** The `meta` of a query that is dropped when its server hangs or nobody is watching. */
@@ -22,11 +23,13 @@ export function dropBackgroundChecks({ queryClient }: Runtime): void {
 
 /**
  * Drops a hanging server's background checks, but for the round that found it so. Those of its
- * installation go too, unless another project there still answers.
+ * installation go too, unless another project there still answers, or is finding out if it does.
  */
 export function dropWaitingChecks(runtime: Runtime, server: Server): void {
   const keys = [serverKey(server.id)];
-  const isSilent = ({ id }: Server): boolean => noServiceAnswers(snapshotOf(runtime, id).services);
+  const isSilent = (project: Server): boolean =>
+    project.id === server.id ||
+    (noServiceAnswers(snapshotOf(runtime, project.id).services) && !isChecking(runtime, project));
   if (projectsBeside(runtime, server).every(isSilent)) keys.push(installationKey(server));
   for (const key of keys) {
     void runtime.queryClient.cancelQueries({
@@ -38,31 +41,21 @@ export function dropWaitingChecks(runtime: Runtime, server: Server): void {
 
 /** Whether a round of health checks is under way. */
 export function isChecking(runtime: Runtime, server: Server): boolean {
-  return runtime.queryClient.getQueryState(roundKey(server.id))?.fetchStatus === 'fetching';
+  return cachedState(runtime, roundKey(server.id))?.fetchStatus === 'fetching';
 }
 
-/**
- * Runs `work`, or waits for the run that another project of the installation has begun. Tells
- * whether that run was completed.
- */
-export async function shareCheck(
-  { queryClient }: Runtime,
-  server: Server,
-  name: string,
-  work: (signal: AbortSignal) => Promise<boolean>,
-): Promise<boolean> {
-  const queryKey = installationKey(server, 'sharedCheck', name);
-  const { data } = await new QueryObserver(queryClient, {
+/** Runs `work`, or joins the run that is under way for this key. Undefined if it was dropped. */
+export function runCheck<Result>(
+  runtime: Runtime,
+  queryKey: QueryKey,
+  work: (signal: AbortSignal) => Promise<Result>,
+): Promise<Result | undefined> {
+  return joinOrStart<Result>(runtime, {
     queryKey,
-    queryFn: ({ signal }) => {
-      // A cancelled query falls back on its earlier data, which must not vouch for this run.
-      queryClient.setQueryData(queryKey, false);
-      return work(signal);
-    },
-    meta: BACKGROUND_CHECK,
+    queryFn: ({ signal }) => work(signal),
     gcTime: Infinity,
-  }).refetch({ cancelRefetch: false });
-  return data === true;
+    meta: BACKGROUND_CHECK,
+  });
 }
 
 type Outcome<Value> = { value: Value; failure: null } | { value: null; failure: Failure };

@@ -1,4 +1,5 @@
 export { BACKGROUND_CHECK, isChecking } from './background';
+export { onServerNews, onVerdictsAgeing } from './cache';
 export * from './polling';
 export { sampleQueues } from './queueChecks';
 export { measureDrift } from './slowChecks';

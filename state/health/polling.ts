@@ -1,28 +1,51 @@
-import { MINUTE, pauseLeftMs, SECOND, type Server } from '@midwatch/core';
-import { QueryObserver, type QueryObserverOptions } from '@tanstack/react-query';
+import {
+  isYoungerThan,
+  lostConnection,
+  MINUTE,
+  pauseLeftMs,
+  SECOND,
+  type Server,
+} from '@midwatch/core';
+import { QueryObserver, type QueryObserverOptions, type QueryState } from '@tanstack/react-query';
 import { mayAsk, presenceOf, type Runtime } from '../runtime';
 import { findServer, installationKey, serverKey, serversOf } from '../servers';
 import { BACKGROUND_CHECK, dropBackgroundChecks, isChecking, roundKey } from './background';
+import { cachedState, joinOrStart } from './cache';
 import { checkServer } from './round';
 import { isPaused, snapshotOf } from './snapshots';
-import { isFailing } from './verdicts';
+import { isFailing, verdictOf } from './verdicts';
 
 const FLEET_INTERVAL_MS = MINUTE;
 const CLOSE_INTERVAL_MS = 15 * SECOND;
 /** Keeps a project from taking its own last reading of the queues for a neighbour's newer one. */
 const SHARING_MARGIN_MS = 10 * SECOND;
 
+/** Whether a watch that starts or resumes should check at once, rather than at its next turn. */
+function isRoundDue(runtime: Runtime, serverId: string, last: QueryState<null>): boolean {
+  const server = findServer(runtime, serverId);
+  return (
+    last.isInvalidated ||
+    !isYoungerThan(FLEET_INTERVAL_MS, last.dataUpdatedAt, Date.now()) ||
+    // Requests fail a moment before the phone says that it is offline.
+    lostConnection(snapshotOf(runtime, serverId)) ||
+    // A first check was cut off.
+    (server !== undefined && verdictOf(runtime, server).reasons[0]?.type === 'notChecked')
+  );
+}
+
 function roundQuery(
   runtime: Runtime,
   serverId: string,
   intervalMs = FLEET_INTERVAL_MS,
 ): QueryObserverOptions<null> {
+  const ifDue = ({ state }: { state: QueryState<null> }): 'always' | false =>
+    isRoundDue(runtime, serverId, state) && 'always';
   return {
     queryKey: roundKey(serverId),
-    queryFn: async ({ client, queryKey, signal }) => {
+    queryFn: async ({ queryKey, signal }) => {
       const server = findServer(runtime, serverId);
       if (server && !isPaused(runtime, server)) {
-        const requested = client.getQueryState(queryKey)?.isInvalidated ?? false;
+        const requested = cachedState(runtime, queryKey)?.isInvalidated ?? false;
         const queuesMaxAgeMs = requested ? 0 : intervalMs - SHARING_MARGIN_MS;
         await checkServer(runtime, server, { signal, requested, queuesMaxAgeMs });
       }
@@ -35,8 +58,9 @@ function roundQuery(
       // A timer may fire a little early, and a round that starts within the pause is skipped.
       return Math.max(spared ? FLEET_INTERVAL_MS : intervalMs, pauseMs + SECOND);
     },
-    // A first check that was cut off is made up for as soon as the watch resumes.
-    staleTime: () => (snapshotOf(runtime, serverId).slowChecksTried ? FLEET_INTERVAL_MS : 0),
+    refetchOnMount: ifDue,
+    refetchOnReconnect: ifDue,
+    staleTime: Infinity,
     gcTime: Infinity,
     meta: BACKGROUND_CHECK,
   };
@@ -86,19 +110,14 @@ export function watchServerClosely(runtime: Runtime, serverId: string): () => vo
   return poll(runtime, roundQuery(runtime, serverId, CLOSE_INTERVAL_MS));
 }
 
-async function joinOrStartRound(runtime: Runtime, server: Server): Promise<void> {
-  const round = new QueryObserver(runtime.queryClient, roundQuery(runtime, server.id));
-  await round.refetch({ cancelRefetch: false });
-}
-
 /** A round that begins after this call, with the certificate and the time. */
 export async function renewHealth(runtime: Runtime, server: Server): Promise<void> {
+  const round = roundQuery(runtime, server.id);
   // Cancelling would restart the 10 s, so impatient taps would keep a hanging server's old verdict.
-  if (isChecking(runtime, server)) await joinOrStartRound(runtime, server);
+  if (isChecking(runtime, server)) await joinOrStart(runtime, round);
   if (!findServer(runtime, server.id) || !mayAsk(presenceOf(runtime).getState())) return;
-  const queryKey = roundKey(server.id);
-  void runtime.queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
-  await joinOrStartRound(runtime, server);
+  void runtime.queryClient.invalidateQueries({ queryKey: round.queryKey, refetchType: 'none' });
+  await joinOrStart(runtime, round);
 }
 
 /** A manual refresh. It renews all that is cached for these servers, and resolves with their verdicts. */

@@ -1,4 +1,4 @@
-import type { CallOptions, ServerReader } from '@midwatch/client';
+import type { CallOptions, QueueOptions } from '@midwatch/client';
 import {
   isBadDepth,
   isYoungerThan,
@@ -6,35 +6,37 @@ import {
   type QueueDepth,
   type QueueName,
   type Server,
+  type Snapshot,
 } from '@midwatch/core';
-import { skipToken } from '@tanstack/react-query';
 import { recordQueueDepths } from '../queues/history';
 import type { Runtime } from '../runtime';
 import { clientFor, findServer, installationKey } from '../servers';
-import { isChecking, shareCheck } from './background';
+import { isChecking, runCheck } from './background';
+import { cachedState, keep } from './cache';
 import { isPaused, pauseChecks, projectsBeside, updateSnapshot } from './snapshots';
 
-type DepthOptions = NonNullable<Parameters<ServerReader['queues']>[0]>;
-
 /** An installation's latest depths, which each of its projects takes at the end of a round. */
-interface Reading {
-  queues: QueueDepth[];
-  queuesReadAt: number;
+type Reading = Pick<Snapshot, 'queues' | 'queuesReadAt'>;
+
+const READING = 'depths';
+const NOT_READ: Reading = { queues: [], queuesReadAt: null };
+
+export function readingOf(runtime: Runtime, server: Server): Reading {
+  return cachedState<Reading>(runtime, installationKey(server, READING))?.data ?? NOT_READ;
 }
 
-export function readingOf({ queryClient }: Runtime, server: Server): Reading | undefined {
-  return queryClient.getQueryData(installationKey(server, 'depths'));
-}
-
-function keepReading({ queryClient }: Runtime, server: Server, reading: Reading): void {
-  const queryKey = installationKey(server, 'depths');
-  queryClient
-    .getQueryCache()
-    .build(queryClient, { queryKey, queryFn: skipToken, gcTime: Infinity });
-  queryClient.setQueryData(queryKey, reading);
-}
-
-function showDepths(runtime: Runtime, projects: Server[], depths: QueueDepth[]): void {
+/** Adds single depths to the installation's reading, and shows them for `projects` at once. */
+function showDepths(
+  runtime: Runtime,
+  server: Server,
+  depths: QueueDepth[],
+  projects: Server[],
+): void {
+  const { queues, queuesReadAt } = readingOf(runtime, server);
+  keep(runtime, installationKey(server, READING), {
+    queues: mergeDepths(queues, depths),
+    queuesReadAt,
+  });
   for (const { id } of projects) {
     updateSnapshot(runtime, id, (known) => ({
       ...known,
@@ -48,32 +50,6 @@ function idleProjects(runtime: Runtime, server: Server): Server[] {
   return projectsBeside(runtime, server).filter((project) => !isChecking(runtime, project));
 }
 
-/** The queues share one Redis, so after one timeout the rest would each only hold a worker too. */
-async function askUntilOneHangs(
-  client: ServerReader,
-  { signal, onDepth, ...options }: DepthOptions,
-): Promise<QueueDepth[]> {
-  const remaining = new AbortController();
-  const stop = (): void => remaining.abort();
-  if (signal?.aborted) stop();
-  signal?.addEventListener('abort', stop);
-  const blameTimeout = (depth: QueueDepth): QueueDepth =>
-    depth.state === 'failed' && depth.failure.kind === 'cancelled'
-      ? { ...depth, failure: { kind: 'timeout' } }
-      : depth;
-
-  const depths = await client.queues({
-    ...options,
-    signal: remaining.signal,
-    onDepth: (depth) => {
-      if (depth.state === 'failed' && depth.failure.kind === 'timeout') stop();
-      onDepth?.(blameTimeout(depth));
-    },
-  });
-  signal?.removeEventListener('abort', stop);
-  return depths.map(blameTimeout);
-}
-
 function holdsJobs(depth: QueueDepth): boolean {
   return depth.state === 'read' && depth.size > 0;
 }
@@ -82,7 +58,7 @@ function holdsJobs(depth: QueueDepth): boolean {
 async function readDepths(
   runtime: Runtime,
   server: Server,
-  options: DepthOptions,
+  options: QueueOptions,
 ): Promise<QueueDepth[] | null> {
   const isWanted = (): boolean =>
     !options.signal?.aborted && findServer(runtime, server.id) !== undefined;
@@ -96,11 +72,11 @@ async function readDepths(
         pauseChecks(runtime, project, depth.failure);
       }
     } else if (isBadDepth(depth) && isWanted()) {
-      showDepths(runtime, projectsBeside(runtime, server), [depth]);
+      showDepths(runtime, server, [depth], projectsBeside(runtime, server));
     }
   };
 
-  const depths = await askUntilOneHangs(clientFor(runtime, server), { ...options, onDepth });
+  const depths = await clientFor(runtime, server).queues({ ...options, onDepth });
   if (rateLimited || !isWanted()) return null;
   recordQueueDepths(
     runtime,
@@ -116,19 +92,22 @@ export async function checkQueues(
   server: Server,
   maxAgeMs: number,
 ): Promise<boolean> {
-  const before = readingOf(runtime, server)?.queuesReadAt;
-  if (before !== undefined && isYoungerThan(maxAgeMs, before, Date.now())) return true;
+  const before = readingOf(runtime, server);
+  if (isYoungerThan(maxAgeMs, before.queuesReadAt ?? 0, Date.now())) return true;
 
-  return shareCheck(runtime, server, 'queues', async (signal) => {
+  const completed = await runCheck(runtime, installationKey(server, 'queues'), async (signal) => {
     const queues = await readDepths(runtime, server, { lane: 'queues', signal });
     if (!queues) return false;
-    const reading = { queues, queuesReadAt: Date.now() };
-    keepReading(runtime, server, reading);
+    // One slow queue holds up the others' answers, and a sample may have overtaken them.
+    const newer = readingOf(runtime, server).queues.filter((one) => !before.queues.includes(one));
+    const reading = { queues: mergeDepths(queues, newer), queuesReadAt: Date.now() };
+    keep(runtime, installationKey(server, READING), reading);
     for (const { id } of idleProjects(runtime, server)) {
       updateSnapshot(runtime, id, (known) => ({ ...known, ...reading }));
     }
     return true;
   });
+  return completed === true;
 }
 
 /** Reads some queues again, for every project of the installation. It never rejects. */
@@ -144,9 +123,6 @@ export async function sampleQueues(
 
   // A 404 counts only while the services pass: a proxy gives one when the server behind it is gone.
   const depths = answers.filter(({ state }) => state !== 'notReported');
-  const reading = readingOf(runtime, server);
-  if (reading)
-    keepReading(runtime, server, { ...reading, queues: mergeDepths(reading.queues, depths) });
-  showDepths(runtime, idleProjects(runtime, server), depths);
+  showDepths(runtime, server, depths, idleProjects(runtime, server));
   return depths;
 }

@@ -7,8 +7,8 @@ import {
   type Snapshot,
 } from '@midwatch/core';
 import type { Runtime } from '../runtime';
-import { clientFor, findServer } from '../servers';
-import { outcomeOf, shareCheck } from './background';
+import { clientFor, findServer, installationKey } from '../servers';
+import { outcomeOf, runCheck } from './background';
 import { noteIfHidden, unlessHidden } from './hiddenOnCloud';
 import { isPaused, pauseChecks, projectsBeside, snapshotOf, updateSnapshot } from './snapshots';
 
@@ -21,12 +21,13 @@ interface SlowCheck<Value> {
   note: (attempt: CheckAttempt, value: Value | null, known: Snapshot) => Partial<Snapshot>;
 }
 
-function runSlowCheck<Value>(
+/** The projects of an installation share it. Tells whether it was completed. */
+async function runSlowCheck<Value>(
   runtime: Runtime,
   server: Server,
   { name, lane, ask, note }: SlowCheck<Value>,
 ): Promise<boolean> {
-  return shareCheck(runtime, server, name, async (signal) => {
+  const completed = await runCheck(runtime, installationKey(server, name), async (signal) => {
     if (isPaused(runtime, server)) return false;
     const { value, failure } = await outcomeOf(
       unlessHidden(runtime, server, name, () => ask({ lane, signal })),
@@ -43,6 +44,7 @@ function runSlowCheck<Value>(
     }
     return true;
   });
+  return completed === true;
 }
 
 function checkCertificate(runtime: Runtime, server: Server): Promise<boolean> {

@@ -7,10 +7,11 @@ import {
   snapshotSchema,
   withPause,
 } from '@midwatch/core';
-import { type QueryObserverOptions, skipToken, useQuery } from '@tanstack/react-query';
+import { type QueryObserverOptions, replaceEqualDeep, useQuery } from '@tanstack/react-query';
 import { type Runtime, useRuntime } from '../runtime';
 import { findServer, serverKey, serverRecord, serversOf } from '../servers';
-import { readRecord, writeRecordOrNotify } from '../storage';
+import { readRecord, writeRecordOrDrop } from '../storage';
+import { cachedState, keptQuery } from './cache';
 
 const SNAPSHOT = 'snapshot';
 
@@ -20,9 +21,7 @@ const SNAPSHOT = 'snapshot';
  */
 function snapshotQuery(runtime: Runtime, serverId: string): QueryObserverOptions<Snapshot> {
   return {
-    queryKey: serverKey(serverId, SNAPSHOT),
-    queryFn: skipToken,
-    gcTime: Infinity,
+    ...keptQuery<Snapshot>(serverKey(serverId, SNAPSHOT)),
     initialData: () =>
       readRecord(runtime, serverRecord(serverId, SNAPSHOT), snapshotSchema) ?? NEVER_CHECKED,
   };
@@ -30,7 +29,7 @@ function snapshotQuery(runtime: Runtime, serverId: string): QueryObserverOptions
 
 export function snapshotOf(runtime: Runtime, serverId: string): Snapshot {
   const { queryClient } = runtime;
-  const cached = queryClient.getQueryData<Snapshot>(serverKey(serverId, SNAPSHOT));
+  const cached = cachedState<Snapshot>(runtime, serverKey(serverId, SNAPSHOT))?.data;
   if (cached || !findServer(runtime, serverId)) return cached ?? NEVER_CHECKED;
   const seeded = queryClient.getQueryCache().build(queryClient, snapshotQuery(runtime, serverId));
   return seeded.state.data ?? NEVER_CHECKED;
@@ -48,9 +47,10 @@ export function updateSnapshot(
 ): void {
   if (!findServer(runtime, serverId)) return;
   const before = snapshotOf(runtime, serverId);
-  const after = runtime.queryClient.setQueryData(serverKey(serverId, SNAPSHOT), change(before));
+  const after = replaceEqualDeep(before, change(before));
   if (after === before) return;
-  writeRecordOrNotify(runtime, serverRecord(serverId, SNAPSHOT), snapshotSchema.parse(after));
+  runtime.queryClient.setQueryData(serverKey(serverId, SNAPSHOT), after);
+  writeRecordOrDrop(runtime, serverRecord(serverId, SNAPSHOT), snapshotSchema.parse(after));
 }
 
 /** The saved projects of this server's installation, itself included. */

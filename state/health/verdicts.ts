@@ -1,12 +1,8 @@
-import { judgeHealth, SECOND, type Server, type Verdict } from '@midwatch/core';
-import { partialMatchKey, replaceEqualDeep } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore } from 'react';
-import { perRuntime, presenceOf, type Runtime, useRuntime } from '../runtime';
-import { installationKey, serverKey } from '../servers';
+import { judgeHealth, type Server, type Verdict } from '@midwatch/core';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { perRuntime, presenceOf, type Runtime } from '../runtime';
+import { useDerived } from './cache';
 import { snapshotOf } from './snapshots';
-
-/** Time alone can change a verdict: it goes stale, and its certificate runs out. */
-const AGEING_STEP_MS = 5 * SECOND;
 
 const latestVerdictsOf = perRuntime(() => new WeakMap<Server, Verdict>());
 
@@ -22,44 +18,9 @@ export function verdictOf(runtime: Runtime, server: Server): Verdict {
   return verdict;
 }
 
-/** Calls `listener` whenever a verdict may have changed with no news from its server. */
-export function onVerdictsAgeing(runtime: Runtime, listener: () => void): () => void {
-  const timer = setInterval(listener, AGEING_STEP_MS);
-  const unsubscribe = presenceOf(runtime).subscribe(listener);
-  return () => {
-    clearInterval(timer);
-    unsubscribe();
-  };
-}
-
-/** Calls `listener` when an answer enters the cache, with a test for the servers that it is about. */
-export function onServerNews(
-  { queryClient }: Runtime,
-  listener: (isAbout: (server: Server) => boolean) => void,
-): () => void {
-  return queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success') return;
-    const { queryKey } = event.query;
-    listener((server) =>
-      [serverKey(server.id), installationKey(server)].some((key) => partialMatchKey(queryKey, key)),
-    );
-  });
-}
-
 /** Observes only: it never asks the server. */
 export function useVerdict(server: Server): Verdict {
-  const runtime = useRuntime();
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const stops = [
-        onVerdictsAgeing(runtime, listener),
-        onServerNews(runtime, (isAbout) => isAbout(server) && listener()),
-      ];
-      return () => stops.forEach((stop) => stop());
-    },
-    [runtime, server],
-  );
-  return useSyncExternalStore(subscribe, () => verdictOf(runtime, server));
+  return useDerived((runtime) => verdictOf(runtime, server), server);
 }
 
 /** Whether the server replied to a recent check, whatever it said. */

@@ -7,10 +7,10 @@ import {
   wantsEarlySample,
 } from '@midwatch/core';
 import { sampleQueues } from '../health';
+import { runCheck } from '../health/background';
 import type { Runtime } from '../runtime';
 import { installationKey } from '../servers';
 import { queueHistoriesOf } from './history';
-import { startJob } from './jobs';
 
 export const EARLY_INTERVAL_MS = 5 * SECOND;
 const MOST_A_MINUTE = 3;
@@ -34,8 +34,8 @@ export function sampleEarlyIfDue(runtime: Runtime, server: Server, now: number):
     isYoungerThan(MINUTE, at, now),
   );
   if (due.length > 0 && rounds.length < MOST_A_MINUTE) {
-    startJob(runtime, queryKey, async (options) => {
-      await sampleQueues(runtime, server, due, options);
+    void runCheck(runtime, queryKey, async (signal) => {
+      await sampleQueues(runtime, server, due, { lane: 'rest', signal });
       return [...rounds, now];
     });
   }

@@ -10,10 +10,10 @@ import {
 } from '@midwatch/core';
 import type { CallOptions } from '@midwatch/client';
 import { snapshotOf } from '../health';
+import { runCheck } from '../health/background';
 import type { Runtime } from '../runtime';
 import { clientFor, installationKey } from '../servers';
 import { queueHistoriesOf, recordFailedJobs } from './history';
-import { startJob } from './jobs';
 
 /** Counts start when a round of checks ends, and rounds differ in length. */
 const SLACK_MS = 10 * SECOND;
@@ -44,12 +44,12 @@ export function countFailedJobsIfDue(runtime: Runtime, server: Server, now: numb
   const allAreDue = !isYoungerThan(EVERY_MS.all, allCountedAt, now);
   if (!allAreDue && isYoungerThan(EVERY_MS.withFailures, round?.dataUpdatedAt ?? 0, now)) return;
 
-  startJob(runtime, queryKey, async (options) => {
+  void runCheck(runtime, queryKey, async (signal) => {
     const histories = queueHistoriesOf(runtime, server);
     const due = QUEUE_NAMES.filter(
       (name) => allAreDue || histories[name]?.failedCounts.at(-1)?.size,
     );
-    await countFailedJobs(runtime, server, due, options);
+    await countFailedJobs(runtime, server, due, { lane: 'rest', signal });
     return allAreDue ? now : allCountedAt;
   });
 }

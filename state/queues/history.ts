@@ -13,7 +13,8 @@ import {
   SECOND,
   type Server,
 } from '@midwatch/core';
-import { type QueryObserverOptions, skipToken } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
+import { cachedState, keep } from '../health/cache';
 import { perRuntime, type Runtime } from '../runtime';
 import { findServer, installationKey, installationRecord } from '../servers';
 import { readRecord, writeRecordOrNotify } from '../storage';
@@ -28,20 +29,17 @@ function recordOf(server: Server, name: QueueName): string {
 }
 
 /** Never fetched: `queueHistoriesOf` seeds it from storage, and each sample adds to it. */
-export function historiesQuery(server: Server): QueryObserverOptions<QueueHistories> {
-  return {
-    queryKey: installationKey(server, 'queueHistories'),
-    queryFn: skipToken,
-    gcTime: Infinity,
-    structuralSharing: false,
-  };
+export function historiesKey(server: Server): QueryKey {
+  return installationKey(server, 'queueHistories');
+}
+
+export function cachedHistories(runtime: Runtime, server: Server): QueueHistories | undefined {
+  return cachedState<QueueHistories>(runtime, historiesKey(server))?.data;
 }
 
 /** Reads storage on first use, so nothing may call it while a screen is being drawn. */
 export function queueHistoriesOf(runtime: Runtime, server: Server): QueueHistories {
-  const { queryClient } = runtime;
-  const query = historiesQuery(server);
-  const cached = queryClient.getQueryData<QueueHistories>(query.queryKey);
+  const cached = cachedHistories(runtime, server);
   if (cached || !findServer(runtime, server.id)) return cached ?? {};
 
   const stored: QueueHistories = {};
@@ -49,8 +47,7 @@ export function queueHistoriesOf(runtime: Runtime, server: Server): QueueHistori
     const history = readRecord(runtime, recordOf(server, name), packedQueueHistorySchema);
     if (history) stored[name] = history;
   }
-  queryClient.getQueryCache().build(queryClient, query);
-  queryClient.setQueryData(query.queryKey, stored);
+  keep(runtime, historiesKey(server), stored);
   return stored;
 }
 
@@ -68,7 +65,7 @@ export function updateQueueHistories<Update extends { name: QueueName }>(
     histories[update.name] = history;
     writeRecordOrNotify(runtime, recordOf(server, update.name), packQueueHistory(history));
   }
-  runtime.queryClient.setQueryData(historiesQuery(server).queryKey, histories);
+  keep(runtime, historiesKey(server), histories);
 }
 
 /** A sample of this moment. It follows a gap if the phone's clock was changed since the last. */

@@ -2,21 +2,17 @@ import {
   currentReports,
   type FleetQueueGroups,
   groupFleetQueues,
-  type QueueHistories,
   type QueueOverview,
   raisesQueueNote,
-  SECOND,
   type Server,
   surveyQueues,
 } from '@midwatch/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { snapshotOf, verdictOf } from '../health';
+import { AGEING_STEP_MS } from '../health/cache';
 import { perRuntime, type Runtime } from '../runtime';
 import { serversOf } from '../servers';
-import { historiesQuery } from './history';
-
-/** Time alone changes an overview, as its samples and failures age. */
-const AGEING_STEP_MS = 5 * SECOND;
+import { cachedHistories } from './history';
 
 const latestOverviewsOf = perRuntime(
   () => new WeakMap<Server, { inputs: unknown[]; overview: QueueOverview }>(),
@@ -26,9 +22,7 @@ const latestFleetOf = perRuntime((): { groups?: FleetQueueGroups } => ({}));
 /** From the cache alone. It is the same object for as long as it says the same. */
 export function queueOverviewOf(runtime: Runtime, server: Server, now: number): QueueOverview {
   const snapshot = snapshotOf(runtime, server.id);
-  const histories = runtime.queryClient.getQueryData<QueueHistories>(
-    historiesQuery(server).queryKey,
-  );
+  const histories = cachedHistories(runtime, server);
   const { stale } = verdictOf(runtime, server);
   const inputs = [snapshot, histories, stale, Math.floor(now / AGEING_STEP_MS)];
 

@@ -1,8 +1,7 @@
 import type { Server } from '@midwatch/core';
-import { partialMatchKey } from '@tanstack/react-query';
 import { isAnswering, isChecking, isFailing, snapshotOf } from '../health';
 import { mayAsk, presenceOf, type Runtime } from '../runtime';
-import { findServer, serverKey, serversOf } from '../servers';
+import { findServer, serversOf } from '../servers';
 import { EARLY_INTERVAL_MS, sampleEarlyIfDue } from './earlySamples';
 import { countFailedJobsIfDue } from './failedJobs';
 
@@ -40,7 +39,7 @@ export function watchQueues(runtime: Runtime): () => void {
     if (!hasEnded) return;
     const checked = serversOf(runtime)
       .getState()
-      .find(({ id }) => partialMatchKey(event.query.queryKey, serverKey(id)));
+      .find(({ id }) => event.query.queryKey.includes(id));
     if (checked) doWhatIsDue(checked.id);
   });
   return () => {

@@ -8,11 +8,11 @@ import {
   totalRuns,
   whyNothingCounted,
 } from '@midwatch/core';
-import { notifyManager, replaceEqualDeep } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
+import { useDerived } from '../health/cache';
 import { snapshotOf } from '../health/snapshots';
-import { perRuntime, type Runtime, useRuntime } from '../runtime';
+import { perRuntime, type Runtime } from '../runtime';
 import { cachedCounts } from './counts';
 
 type Reading<Figures> =
@@ -56,26 +56,14 @@ export function countReadingOf(runtime: Runtime, server: Server): CountReading {
   return reading;
 }
 
-function useFromCache<Value>(read: (runtime: Runtime) => Value): Value {
-  const runtime = useRuntime();
-  const subscribe = useCallback(
-    (listener: () => void) =>
-      runtime.queryClient
-        .getQueryCache()
-        .subscribe(({ type }) => type === 'updated' && notifyManager.schedule(listener)),
-    [runtime],
-  );
-  return useSyncExternalStore(subscribe, () => read(runtime));
-}
-
 /** Observes only: `watchRunCounts` does the asking. */
 export function useCountReading(server: Server): CountReading {
-  return useFromCache((runtime) => countReadingOf(runtime, server));
+  return useDerived((runtime) => countReadingOf(runtime, server), server);
 }
 
 export function useCountReadings(servers: readonly Server[]): CountReading[] {
-  return useFromCache(
-    useShallow((runtime) => servers.map((server) => countReadingOf(runtime, server))),
+  return useDerived(
+    useShallow((runtime: Runtime) => servers.map((server) => countReadingOf(runtime, server))),
   );
 }
 

@@ -11,6 +11,7 @@ import {
 } from '@midwatch/core';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { BACKGROUND_CHECK } from '../health/background';
+import { cachedState } from '../health/cache';
 import { pauseChecks } from '../health/snapshots';
 import { mayAsk, presenceOf, type Runtime } from '../runtime';
 import { countsKey, functionsKey, listsKey, runsKey } from './keys';
@@ -57,7 +58,7 @@ function followCounts(runtime: Runtime, server: Server, counts: RunCounts): void
 }
 
 export function cachedCounts(runtime: Runtime, server: Server): RunCounts | undefined {
-  return runtime.queryClient.getQueryData(countsKey(server.id));
+  return cachedState<RunCounts>(runtime, countsKey(server.id))?.data;
 }
 
 /** Whether the server has stuck runs, or runs that failed in the last hour. It asks nothing. */
@@ -73,7 +74,7 @@ export async function refreshRuns(runtime: Runtime, server: Server): Promise<voi
 }
 
 export function areCountsDue(runtime: Runtime, server: Server): boolean {
-  const state = runtime.queryClient.getQueryState<RunCounts>(countsKey(server.id));
+  const state = cachedState<RunCounts>(runtime, countsKey(server.id));
   if (state && state.fetchStatus !== 'idle') return false;
   if (!state?.data || state.isInvalidated) return true;
   return !isYoungerThan(countLifetime(state.data, server.kind), state.data.takenAt, Date.now());

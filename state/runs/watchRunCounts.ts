@@ -1,5 +1,6 @@
 import { mayOpenServer, SECOND, type Server } from '@midwatch/core';
 import { isChecking } from '../health/background';
+import { joinOrStart } from '../health/cache';
 import { isAnswering } from '../health/verdicts';
 import { mayAsk, perRuntime, presenceOf, type Runtime } from '../runtime';
 import { serversOf } from '../servers';
@@ -46,10 +47,8 @@ export function watchRunCounts(runtime: Runtime): () => void {
     if (!mayAsk(presenceOf(runtime).getState())) return;
     for (const server of serversToCount(runtime).slice(0, SERVERS_AT_ONCE - counting.size)) {
       counting.add(server.id);
-      const leave = (): void => void counting.delete(server.id);
-      queryClient
-        .query({ ...countsQuery(runtime, server, 'rest'), staleTime: 0 })
-        .then(leave, leave);
+      const counted = joinOrStart(runtime, countsQuery(runtime, server, 'rest'));
+      void counted.then(() => counting.delete(server.id));
     }
   }
 

@@ -60,6 +60,34 @@ describe('how often a server is asked', () => {
     },
   );
 
+  test('at once on coming back, also if the phone’s clock was set back meanwhile', async () => {
+    const shop = await watchOne();
+    jest.setSystemTime(START - HOUR);
+    await leaveFor(shop, SECOND);
+    expect([shop.asked(DB), shop.verdict().stale]).toEqual([2, false]);
+  });
+
+  test('at once on coming back, if the phone lost its network before it said so', async () => {
+    const shop = await watchOne();
+    shop.standIn.state.fault = 'reset';
+    await shop.refresh();
+    updatePresence(shop.runtime, { online: false });
+    shop.standIn.state.fault = null;
+    updatePresence(shop.runtime, { online: true });
+    await pass(100);
+    expect(shop.says()).toBe('healthy');
+  });
+
+  test.each([{ fault: 'hang' }, { fault: { status: 500, body: '{}' } }])(
+    'no sooner for coming back, if it has only ever given %j',
+    async (options) => {
+      const shop = await watchOne(options);
+      await pass(11 * SECOND);
+      await leaveFor(shop, SECOND);
+      expect(shop.asked(DB)).toBe(1);
+    },
+  );
+
   test('a round cut off by leaving the app gives no verdict and sends no more', async () => {
     const shop = await watchOne();
     shop.standIn.state.fault = on(/queue/, 'hang');
@@ -103,6 +131,16 @@ describe('how often a server is asked', () => {
     shop.standIn.state.queues.mails = 3000;
     await pass(MINUTE + SECOND);
     expect(shop.says()).toBe('degraded: backlog');
+  });
+
+  test('a slow round does not undo a newer sample', async () => {
+    const shop = await watchOne();
+    shop.standIn.state.fault = on(/builds/, 'hang');
+    await shop.refresh();
+    shop.standIn.state.queues.mails = 2000;
+    void sampleQueues(shop.runtime, shop.server, ['mails']);
+    await pass(11 * SECOND);
+    expect(shop.says()).toBe('degraded: backlog queuesUnreadable');
   });
 
   test('a server deleted in mid-round is left alone, and leaves nothing', async () => {
@@ -235,6 +273,24 @@ describe('the projects of one installation', () => {
     const { fleet, first, second } = await twoProjects({ queues: { mails: 1500 } });
     await fleet.watch(2 * MINUTE + 5 * SECOND);
     expect([first.asked(DB), first.asked(MAILS)]).toEqual([6, 3]);
+    expect([first.says(), second.says()]).toEqual(['degraded: backlog', 'degraded: backlog']);
+  });
+
+  test('recover one by one', async () => {
+    const { fleet, first, second } = await twoProjects({ fault: 'reset' });
+    await fleet.watch();
+    first.standIn.state.fault = ({ headers }) =>
+      headers['x-appwrite-project'] === 'second' ? 'hang' : null;
+    await pass(MINUTE + 15 * SECOND);
+    expect([first.says(), second.says()]).toEqual(['healthy', 'down: noAnswer']);
+  });
+
+  test('do not take an older reading over a backlog that has just been seen', async () => {
+    const { fleet, first, second } = await twoProjects();
+    await fleet.watch(30 * SECOND);
+    await first.refresh(28 * SECOND);
+    Object.assign(first.standIn.state, { queues: { mails: 2000 }, fault: on(/builds/, 'hang') });
+    await first.refresh(5 * SECOND);
     expect([first.says(), second.says()]).toEqual(['degraded: backlog', 'degraded: backlog']);
   });
 

@@ -45,6 +45,16 @@ test('counts come after the verdict, then every 5 minutes and on a manual refres
   expect(lastCount()).toBeGreaterThan(lastQueueCheck());
 });
 
+test('counts go on after the phone’s clock is set back', async () => {
+  const { runtime, add, asked } = createFleet();
+  await add([]);
+  watch(runtime);
+  await pass(SECOND);
+  jest.setSystemTime(Date.now() - HOUR);
+  await pass(2 * MINUTE);
+  expect(asked).toHaveLength(2);
+});
+
 test('servers whose cards are on screen are counted first', async () => {
   const { runtime, add, asked } = createFleet({ delayMs: 100 });
   const fleet = [];

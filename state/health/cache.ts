@@ -1,0 +1,100 @@
+import { SECOND, type Server } from '@midwatch/core';
+import {
+  hashKey,
+  type QueryKey,
+  QueryObserver,
+  type QueryObserverOptions,
+  type QueryState,
+  skipToken,
+} from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
+import { presenceOf, type Runtime, useRuntime } from '../runtime';
+import { serversOf } from '../servers';
+
+/** Time alone can change a verdict or a reading: it goes stale, or its certificate runs out. */
+export const AGEING_STEP_MS = 5 * SECOND;
+/** A fleet's answers come by the hundred, and are looked at together. */
+const GATHER_MS = 50;
+
+/** As `getQueryState`, which spends most of its time on merging options that it does not use. */
+export function cachedState<Data>(
+  { queryClient }: Runtime,
+  queryKey: QueryKey,
+): QueryState<Data> | undefined {
+  return queryClient.getQueryCache().get<Data>(hashKey(queryKey))?.state;
+}
+
+/** A query that is never fetched, only written to with `keep`. */
+export function keptQuery<Data>(queryKey: QueryKey): QueryObserverOptions<Data> {
+  return { queryKey, queryFn: skipToken, gcTime: Infinity, structuralSharing: false };
+}
+
+export function keep<Data>(runtime: Runtime, queryKey: QueryKey, data: Data): void {
+  const { queryClient } = runtime;
+  if (!cachedState(runtime, queryKey)) {
+    queryClient.getQueryCache().build(queryClient, keptQuery(queryKey));
+  }
+  queryClient.setQueryData(queryKey, data);
+}
+
+/**
+ * Waits for the query's run that is under way, or starts one. Undefined if that run was dropped.
+ * `queryClient.query` would start none after the clock was set back, taking its data for fresh.
+ */
+export async function joinOrStart<Data>(
+  { queryClient }: Runtime,
+  query: QueryObserverOptions<Data>,
+): Promise<Data | undefined> {
+  const result = await new QueryObserver(queryClient, query).refetch({ cancelRefetch: false });
+  return result.isSuccess && result.isFetchedAfterMount ? result.data : undefined;
+}
+
+/** Calls `listener` whenever a verdict may have changed with no news from its server. */
+export function onVerdictsAgeing(runtime: Runtime, listener: () => void): () => void {
+  const timer = setInterval(listener, AGEING_STEP_MS);
+  const unsubscribe = presenceOf(runtime).subscribe(listener);
+  return () => {
+    clearInterval(timer);
+    unsubscribe();
+  };
+}
+
+/** Calls `listener` when an answer enters the cache, with a test for the servers that it is about. */
+export function onServerNews(
+  { queryClient }: Runtime,
+  listener: (isAbout: (server: Server) => boolean) => void,
+): () => void {
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    const { queryKey } = event.query;
+    listener(({ id, endpoint }) => queryKey.includes(id) || queryKey.includes(endpoint));
+  });
+}
+
+/** Derives a value anew as time passes, and after news of `server` or of any. It never asks one. */
+export function useDerived<Value>(
+  derive: (runtime: Runtime, now: number) => Value,
+  server?: Server,
+): Value {
+  const runtime = useRuntime();
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      let gathering: ReturnType<typeof setTimeout> | undefined;
+      function gather(): void {
+        gathering ??= setTimeout(() => {
+          gathering = undefined;
+          listener();
+        }, GATHER_MS);
+      }
+      const stops = [
+        onVerdictsAgeing(runtime, listener),
+        serversOf(runtime).subscribe(listener),
+        onServerNews(runtime, server ? (isAbout) => isAbout(server) && listener() : gather),
+        () => clearTimeout(gathering),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [runtime, server],
+  );
+  return useSyncExternalStore(subscribe, () => derive(runtime, Date.now()));
+}
