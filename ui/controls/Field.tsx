@@ -37,6 +37,7 @@ export function Field({
           <Input
             aria-label={label}
             aria-invalid={Boolean(error)}
+            accessibilityHint={error}
             {...props}
             style={[UNDER_LABEL, style]}
             onFocus={() => setFocused(true)}

@@ -1,4 +1,4 @@
-import { type ComponentType, createContext, type ReactNode, type Ref, useContext } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { FONT_FAMILIES, usePalette } from '../theme/theme';
 
@@ -7,15 +7,11 @@ export interface InputProps extends TextInputProps {
   mono?: boolean;
 }
 
-/** A sheet supplies its own input, which lifts it clear of the keyboard. */
-export const BareInputContext = createContext<ComponentType<InputProps>>(TextInput);
-
 /** Takes text exactly as typed: what goes here is addresses, IDs and data, not prose. */
 export function Input({ mono, style, ...props }: InputProps): ReactNode {
   const palette = usePalette();
-  const inputs = { Bare: useContext(BareInputContext) };
   return (
-    <inputs.Bare
+    <TextInput
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
@@ -29,7 +25,6 @@ export function Input({ mono, style, ...props }: InputProps): ReactNode {
           color: palette.text,
           fontFamily: mono ? FONT_FAMILIES.mono : FONT_FAMILIES.regular,
           fontSize: mono ? 13 : 15,
-          fontVariant: ['no-contextual'],
           minWidth: 0,
           padding: 0,
           outlineStyle: 'solid',

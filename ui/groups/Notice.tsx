@@ -1,6 +1,7 @@
 import { View } from '@tamagui/core';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { TextButton } from '../controls/buttons';
 import { type Glyph, Icon } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -27,6 +28,8 @@ export function Notice({
   icon = Info,
   action,
 }: NoticeProps): ReactNode {
+  // Only a browser speaks an alert by itself.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <View
       role="alert"

@@ -1,18 +1,41 @@
 import { PortalProvider } from '@gorhom/portal';
-import type { ReactNode } from 'react';
+import { isWeb } from '@tamagui/core';
+import { createContext, type ReactNode, useContext, useEffect, useReducer } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { Screen } from '../screen/Screen';
 import { ToastHost } from './toast';
 
+const CountCoverContext = createContext<((change: 1 | -1) => void) | null>(null);
+
+/** Puts the screens out of a screen reader's reach. `aria-modal` does that on iOS only. */
+export function useCoverScreens(covering: boolean): void {
+  const countCover = useContext(CountCoverContext);
+  useEffect(() => {
+    if (!covering) return;
+    countCover?.(1);
+    return () => countCover?.(-1);
+  }, [covering, countCover]);
+}
+
 /** Keeps every screen clear of the keyboard, and draws sheets and toasts over them. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const [covers, countCover] = useReducer((count: number, change: 1 | -1) => count + change, 0);
+  const covered = covers > 0;
   return (
     <Screen overflow="hidden">
-      <PortalProvider>
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          {children}
-        </KeyboardAvoidingView>
-      </PortalProvider>
+      <CountCoverContext value={countCover}>
+        <PortalProvider>
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={{ flex: 1 }}
+            collapsable={false}
+            aria-hidden={covered}
+            {...(isWeb && { inert: covered })}
+          >
+            {children}
+          </KeyboardAvoidingView>
+        </PortalProvider>
+      </CountCoverContext>
       <ToastHost />
     </Screen>
   );

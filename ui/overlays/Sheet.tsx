@@ -3,8 +3,8 @@ import { type ReactNode, useId, useState } from 'react';
 import { SheetPanel, type SheetProps } from './SheetPanel';
 
 /**
- * Its content is drawn at the app's root, so it sees no route context, and the state of an input
- * in it belongs inside it too. Nothing is mounted while it is closed.
+ * Its content is drawn at the app's root, so it sees no route context. It puts the keyboard away,
+ * and is no place for an input. Nothing is mounted while it is closed.
  */
 export function Sheet(props: SheetProps): ReactNode {
   // The portal lists sheets without keys, so one would inherit the slide of another that is closing.

@@ -1,13 +1,13 @@
-import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { isWeb, View } from '@tamagui/core';
-import { type ComponentType, type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, TextInput } from 'react-native';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { View } from '@tamagui/core';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BareInputContext, type InputProps } from '../controls/Input';
 import { Text } from '../text/Text';
 import { RADIUS, SPACE, usePalette } from '../theme/theme';
 import { t } from '../words/strings';
+import { useCoverScreens } from './OverlayHost';
 
 export interface SheetProps {
   open: boolean;
@@ -18,8 +18,6 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-// The sheet's own input throws in a browser.
-const SheetInput = (isWeb ? TextInput : BottomSheetTextInput) as ComponentType<InputProps>;
 const SLIDE = { duration: 220 };
 
 function Handle(): ReactNode {
@@ -47,6 +45,7 @@ export function SheetPanel({
   const sheet = useRef<BottomSheet>(null);
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  useCoverScreens(open);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -61,14 +60,16 @@ export function SheetPanel({
     return () => clearTimeout(timer);
   }, [open, onGone]);
 
+  // The newest listener is asked first, so one added again at each redraw would pass the lock's.
+  const onBack = useEffectEvent(onClose);
   useEffect(() => {
     if (!open || Platform.OS !== 'android') return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      onBack();
       return true;
     });
     return () => back.remove();
-  }, [open, onClose]);
+  }, [open]);
 
   return (
     <GestureHandlerRootView
@@ -93,7 +94,6 @@ export function SheetPanel({
         onClose={() => open && onClose()}
         animationConfigs={SLIDE}
         topInset={insets.top + 48}
-        keyboardBlurBehavior="restore"
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
@@ -105,7 +105,7 @@ export function SheetPanel({
           borderTopRightRadius: RADIUS.sheet,
         }}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+        <BottomSheetScrollView tabIndex={0}>
           <View
             testID={testID}
             gap="md"
@@ -115,7 +115,7 @@ export function SheetPanel({
             <Text variant="headline" role="heading" aria-level={2}>
               {title}
             </Text>
-            <BareInputContext value={SheetInput}>{children}</BareInputContext>
+            {children}
           </View>
         </BottomSheetScrollView>
       </BottomSheet>

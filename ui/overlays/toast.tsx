@@ -28,6 +28,7 @@ function drawToast({ type, text1, isVisible }: ToastConfigParams<unknown>): Reac
       alignItems="center"
       gap="sm"
       maxWidth="90%"
+      pointerEvents="none"
       paddingHorizontal="lg"
       paddingVertical={10}
       borderRadius="sheet"
