@@ -11,7 +11,10 @@ function onServer<Params extends object | void = void>(
   });
 }
 
-/** Every link in the app: `router.push(routes.queue(server.id, { name }))`. */
+/**
+ * Every link in the app: `router.navigate(routes.queue(server.id, { name }))`. `push` would open a
+ * screen twice on a double tap.
+ */
 export const routes = {
   home: '/',
   settings: '/settings',

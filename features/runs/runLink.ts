@@ -11,7 +11,7 @@ interface RunOrigin {
 }
 
 export function openRun(server: Server, run: Run, { scope, window, steps }: RunOrigin): void {
-  router.push(
+  router.navigate(
     routes.run(server.id, {
       functionId: run.functionId,
       runId: run.id,

@@ -72,7 +72,7 @@ export function OperatorPicker({ operators, chosen, onChoose }: OperatorPickerPr
             onPress={() => {
               close();
               if (allowed.includes(operator)) onChoose(operator);
-              else router.push(routes.upgrade('filters'));
+              else router.navigate(routes.upgrade('filters'));
             }}
           >
             {!allowed.includes(operator) && <Badge label={t('pro')} tone="accent" icon={Lock} />}

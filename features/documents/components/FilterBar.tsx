@@ -33,7 +33,7 @@ export function FilterBar({ collection, filter, onChange }: FilterBarProps): Rea
 
   function add(): void {
     if (clauses.length < allowance.conditions) setOpened('new');
-    else router.push(routes.upgrade('filters'));
+    else router.navigate(routes.upgrade('filters'));
   }
 
   function setClauses(next: Clause[]): void {

@@ -22,7 +22,7 @@ export function ServerQueues({ server }: { server: Server }): ReactNode {
         <Row
           title={t(isCloud ? 'cloud' : 'notReported')}
           subtitle={t(isCloud ? 'seeWaitingRuns' : 'seeOtherSigns')}
-          onPress={() => router.push(routes.queues(server.id))}
+          onPress={() => router.navigate(routes.queues(server.id))}
         />
       ) : (
         missing && (

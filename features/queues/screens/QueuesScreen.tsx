@@ -50,7 +50,7 @@ function FailedJobsRow({ serverId, report }: { serverId: string; report: QueueRe
       title={queueTitle(name)}
       subtitle={newFailuresText(report) ?? undefined}
       subtitleColor="degraded"
-      onPress={() => router.push(routes.queue(serverId, { name }))}
+      onPress={() => router.navigate(routes.queue(serverId, { name }))}
     >
       <Text variant={failedJobs?.count ? 'value' : 'caption'}>
         {failedJobs

@@ -19,7 +19,7 @@ export function ServerSwitcher({ current, tab }: { current: Server; tab: TabName
 
   function choose(server: Server, mayOpen: boolean): void {
     setOpen(false);
-    if (!mayOpen) router.push(routes.upgrade('lapsed'));
+    if (!mayOpen) router.navigate(routes.upgrade('lapsed'));
     else if (server.id !== current.id) {
       // The router takes two servers' links for one route, and would only change the tab.
       const serverId = server.id;
@@ -30,7 +30,7 @@ export function ServerSwitcher({ current, tab }: { current: Server; tab: TabName
 
   function edit(): void {
     setOpen(false);
-    router.push(routes.editServer(current.id));
+    router.navigate(routes.editServer(current.id));
   }
 
   return (

@@ -24,7 +24,7 @@ export function ServerLayout(): ReactNode {
           icon={Lock}
           title={t('closedTitle', { name: server.name })}
           detail={t('closedDetail')}
-          action={{ label: t('seePro'), onPress: () => router.push(routes.upgrade('lapsed')) }}
+          action={{ label: t('seePro'), onPress: () => router.navigate(routes.upgrade('lapsed')) }}
         />
       ) : (
         <EmptyState
