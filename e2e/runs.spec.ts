@@ -99,6 +99,7 @@ test('runs that never finish are a note on a healthy card, and are listed once e
 
   await page.goto('/server/s1/waiting-runs');
   await expect(page.getByTestId('run-row').filter({ hasText: 'Stuck' })).toHaveCount(6);
+  await expectAccessible(page);
 });
 
 test('the fleet’s causes describe silent runs and timeouts, and name what is left out', async ({

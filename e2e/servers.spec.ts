@@ -106,6 +106,8 @@ test('the switcher changes server on the same tab, one step from the fleet', asy
 for (const path of ['/nowhere', '/server/gone/health']) {
   test(`the dead link ${path} offers a way home`, async ({ page }) => {
     await openApp(page, { fleet: 'none', path });
+    await expect(button(page, 'Go to the fleet')).toBeVisible();
+    await expectAccessible(page);
     await button(page, 'Go to the fleet').click();
     await expect(button(page, 'Add your first server')).toBeVisible();
   });

@@ -10,7 +10,7 @@ export { Touchable } from './controls/Touchable';
 export { Figures } from './groups/Figures';
 export { Cell, Group, GroupSlice, Section, SectionTitle } from './groups/Group';
 export { type Action, Footnote, Notice } from './groups/Notice';
-export { ChoiceRow, Row, SwitchRow } from './groups/Row';
+export { ActionRow, ChoiceRow, Row, SwitchRow } from './groups/Row';
 export { PagedList, type PagedListProps } from './lists/PagedList';
 export { usePullToRefresh } from './lists/usePullToRefresh';
 export { ConfirmSheet } from './overlays/ConfirmSheet';
@@ -21,7 +21,8 @@ export { showToast } from './overlays/toast';
 export { BackButton, NavBar, NavBarIcons } from './screen/NavBar';
 export { Screen, ScreenFooter, ScreenTitle, ScrollBody, useContentPadding } from './screen/Screen';
 export { EmptyState, LoadingState } from './screen/states';
-export { Badge } from './text/Badge';
+export { useRoom } from './screen/useRoom';
+export { Badge, Badged } from './text/Badge';
 export { type Glyph, Icon } from './text/Icon';
 export { Text } from './text/Text';
 export {

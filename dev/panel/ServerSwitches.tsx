@@ -1,4 +1,4 @@
-import { Cell, copyText, Group, Pill, PillRow, Row, Section, Text } from '@midwatch/ui';
+import { ActionRow, Cell, copyText, Group, Pill, PillRow, Section, Text } from '@midwatch/ui';
 import { useReducer, type ReactNode } from 'react';
 
 import { DEMO_KEY, demoHosts, type DemoServer } from '../fleet';
@@ -18,11 +18,10 @@ export function ServerSwitches({ demo }: { demo: DemoServer }): ReactNode {
     <>
       <Group>
         {Object.entries(connection).map(([title, value]) => (
-          <Row
+          <ActionRow
             key={title}
             title={title}
             subtitle={value}
-            chevron={false}
             onPress={() => void copyText(value)}
           />
         ))}

@@ -1,10 +1,11 @@
+export { formatAmount, formatTotal } from './amounts';
 export { DiscardGuard } from './components/DiscardGuard';
 export { FailureNotice, FailureState } from './components/FailureViews';
-export { ListTitle } from './components/ListTitle';
-export { QueryPlaceholder, StaleNotice } from './components/QueryStates';
+export { OfflineNotice, QueryPlaceholder, StaleNotice } from './components/QueryStates';
+export { RefreshButton } from './components/RefreshButton';
 export { ServerList } from './components/ServerList';
 export { describeFailure, isMendedByEditing } from './describeFailure';
-export { formatTotal } from './formatTotal';
+export { editServerAction } from './editServerAction';
 export { goBack, goHome, routes, useRouteParam } from './routes';
 export { RouteServerContext, useRouteServer } from './routeServer';
 export { usePages } from './usePages';

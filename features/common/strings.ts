@@ -9,7 +9,7 @@ export const t = defineStrings('common', {
   offlineStale: 'What you see is stale. It updates when the connection returns.',
   refreshFailed: 'Could not refresh, so this is stale',
   nextPageFailed: 'Could not load more',
-  atLeast: '{{total}}+',
+  atLeast: '{{count, number}}+',
   discardTitle: 'Discard what you typed?',
   discard: 'Discard',
   keepEditing: 'Keep typing',
@@ -69,7 +69,7 @@ export const failureAdvice = defineStrings('failureAdvice', {
   alreadyExists: 'Another document holds it now.',
   deleteRestricted: 'Delete or unlink them first.',
   refused: 'Check what was entered, and try again.',
-  serverError: 'Look at its health and its logs, then try again.',
+  serverError: 'Look at its logs, then try again.',
   redirect:
     'The address redirects, perhaps to a proxy’s login. The key was not sent on. Check the endpoint.',
   webPage: 'A proxy, a login page or another site is in the way. Check the endpoint.',

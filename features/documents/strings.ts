@@ -49,7 +49,6 @@ export const t = defineStrings('documents', {
   defaultOrder: 'Default order',
   defaultOrderDetail: 'As they were added',
 
-  refresh: 'Refresh',
   noFields: 'This document has no fields of its own.',
   systemFields: 'System fields',
 });
@@ -65,11 +64,11 @@ export const typeName = defineStrings('fieldType', {
 });
 
 export const valueHint = defineStrings('valueHint', {
-  string: 'Text',
-  integer: '42',
-  float: '9.99',
+  string: 'The text to look for',
+  integer: 'A whole number, such as 42',
+  float: 'A number, such as 9.99',
   boolean: 'true or false',
-  datetime: '2027-01-07 14:05 (UTC)',
+  datetime: 'Such as 2027-01-07 14:05 (UTC)',
   relationship: 'The related document’s ID',
   other: '',
 });

@@ -1,5 +1,5 @@
 export { CheckedLine } from './components/CheckedLine';
-export { OfflineNotice } from './components/OfflineNotice';
 export { ServerStatusBadge, toneOfVerdict } from './components/StatusBadge';
-export { EditServerRow, VerdictLines } from './components/VerdictLines';
+export { VerdictLines } from './components/VerdictLines';
+export { VerdictLinks } from './components/VerdictLinks';
 export { HealthScreen } from './screens/HealthScreen';

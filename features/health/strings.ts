@@ -9,9 +9,6 @@ export const t = defineStrings('health', {
   checked: 'checked {{ago}}',
   version: 'Appwrite {{version}}',
   refresh: 'Refresh',
-  editServer: 'Edit server',
-  offline: 'This phone is offline',
-  offlineDetail: 'Checks go on when the connection returns.',
 
   services: 'Services',
   servicesStale: 'Services · stale, from {{time}}',

@@ -27,7 +27,7 @@ export const t = defineStrings('home', {
   unreadable: 'Some saved data could not be read',
   unreadableDetail:
     'It was set aside, and the rest is intact. If a server is missing, add it again.',
-  writeFailed: 'This phone could not save the latest checks',
+  writeFailed: 'This phone could not save the latest checks or settings',
   writeFailedDetail: 'What you see is current, but may be gone after a restart. Free some storage.',
   dismiss: 'Dismiss',
 });

@@ -1,6 +1,7 @@
 import { defineStrings } from '@midwatch/ui';
 
 export const t = defineStrings('pro', {
+  screen: 'Upgrade',
   title: 'Midwatch Pro',
   close: 'Close',
 

@@ -1,4 +1,3 @@
-export { useQueueAttentionCount } from '@midwatch/state';
 export { FleetQueues } from './components/FleetQueues';
 export { QueueLines } from './components/QueueLines';
 export { ServerQueues } from './components/ServerQueues';

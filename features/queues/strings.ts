@@ -109,7 +109,6 @@ export const t = defineStrings('queues', {
   counting: 'Counting…',
   noWaitingRuns: 'None is waiting',
   oldestRun: 'The oldest has waited {{duration}}',
-  atLeast: '{{count, number}}+',
 
   unknownFigure: '–',
   waiting: 'waiting',
@@ -121,8 +120,6 @@ export const t = defineStrings('queues', {
   day: '24 h',
   live: 'Live, every 5 s',
   slowed: 'Every 60 s',
-  offline: 'This phone is offline, so these figures are stale',
-  offlineDetail: 'They update when the connection returns.',
   staleFigures: 'These figures are stale',
   staleDetail: 'They update when the server next answers.',
   chartEmpty: '{{queue}} queue: not checked in the last {{range}}.',

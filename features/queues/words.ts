@@ -6,7 +6,7 @@ import {
   type QueueReport,
 } from '@midwatch/core';
 import { formatAgo, formatDateTime, formatDuration, formatNumber, type Tone } from '@midwatch/ui';
-import { describeFailure } from '../common';
+import { describeFailure, isMendedByEditing } from '../common';
 import { queueImpact, queueTitle, t } from './strings';
 
 export function toneOf(report: QueueReport): Tone {
@@ -155,9 +155,9 @@ export function coverageWords(coverage: QueueCoverage): { title: string; detail?
     case 'failing':
     case 'shutOut': {
       const { title, detail } = describeFailure(coverage.failure);
-      return coverage.failure.kind === 'scopeMissing'
-        ? { title: detail }
-        : { title: t('checksFailing'), detail: `${title}. ${detail}` };
+      if (coverage.failure.kind === 'scopeMissing') return { title: detail };
+      if (isMendedByEditing(coverage.failure)) return { title, detail };
+      return { title: t('checksFailing'), detail: `${title}. ${detail}` };
     }
   }
 }

@@ -1,6 +1,7 @@
 import type { Run, RunOutput } from '@midwatch/core';
+import { dotted } from '@midwatch/ui';
 import { t } from './strings';
-import { describeOutcome, describeRequest, dotted } from './words';
+import { describeOutcome, describeRequest } from './words';
 
 /** The text that Copy gives: which run it is, then its masked errors and logs. */
 export function reportOf(run: Run, output: RunOutput, origin: string): string {

@@ -1,7 +1,6 @@
 import { defineStrings } from '@midwatch/ui';
 
 export const t = defineStrings('runs', {
-  atLeast: '{{count, number}}+',
   failedInDay_one: '{{amount}} failed run in 24 h',
   failedInDay_other: '{{amount}} failed runs in 24 h',
   failedLastHour_one: '{{amount}} run failed in the last hour',
@@ -25,7 +24,6 @@ export const t = defineStrings('runs', {
   noFunctionsDetail: 'Functions that you deploy to this project appear here.',
   disabled: 'disabled',
   unlogged: 'logging off',
-  refresh: 'Refresh',
   counting: 'Counting…',
   couldNotRead: 'Could not be read',
   noFailures: 'No failures',

@@ -1,21 +1,13 @@
 import { type Amount, hasNoOutput, isUnfinished, MINUTE, type Run, SECOND } from '@midwatch/core';
-import { formatClockSeconds, formatDate, formatDuration, formatNumber } from '@midwatch/ui';
+import { dotted, formatClockSeconds, formatDate, formatDuration } from '@midwatch/ui';
+import { formatAmount } from '../common';
 import { t } from './strings';
 
 const NAMES_SHOWN = 5;
 
-export function formatAmount({ count, atLeast }: Amount): string {
-  return atLeast ? t('atLeast', { count }) : formatNumber(count);
-}
-
 /** The values of a string with an `{{amount}}`. "1+" takes the plural. */
 export function amountValues(amount: Amount): { amount: string; count: number } {
   return { amount: formatAmount(amount), count: amount.count + Number(amount.atLeast) };
-}
-
-/** Joins the parts that are there into one line. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 export function listNames(all: readonly string[]): string {

@@ -1,6 +1,7 @@
 import { styled, View } from '@tamagui/core';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
+import { useRoom } from '../screen/useRoom';
 import { type Glyph, Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 import { Touchable } from './Touchable';
@@ -15,6 +16,7 @@ interface PillProps {
 }
 
 export function Pill({ label, detail, icon, selected, onPress }: PillProps): ReactNode {
+  const { narrow } = useRoom();
   const ink = selected ? 'onSolid' : 'text';
   return (
     <Touchable
@@ -34,11 +36,17 @@ export function Pill({ label, detail, icon, selected, onPress }: PillProps): Rea
         justifyContent="center"
         gap={6}
         minHeight={34}
-        paddingHorizontal={14}
+        paddingHorizontal={narrow ? 11 : 14}
         borderRadius="round"
         backgroundColor={selected ? 'accent' : 'fill'}
       >
-        <Text fontFamily="semibold" fontSize={14} color={ink} flexShrink={1} numberOfLines={1}>
+        <Text
+          fontFamily="semibold"
+          fontSize={narrow ? 13 : 14}
+          color={ink}
+          flexShrink={1}
+          numberOfLines={1}
+        >
           {detail ? `${label} · ${detail}` : label}
         </Text>
         {icon && <Icon glyph={icon} color={ink} size={15} />}

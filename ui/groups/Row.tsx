@@ -3,7 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Switch } from 'react-native';
+import { Spinner } from '../controls/Spinner';
 import { Touchable } from '../controls/Touchable';
+import { useRoom } from '../screen/useRoom';
 import { type Glyph, Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 import { type ColorName, usePalette } from '../theme/theme';
@@ -21,12 +23,14 @@ interface RowContentProps {
   icon?: Glyph;
   iconColor?: ColorName;
   testID?: string;
-  /** At the trailing edge: a value, a badge, a chart. */
+  /** Beside the title, or under it in large text: a value, a badge, a chart. */
   children?: ReactNode;
 }
 
-function RowContent(props: RowContentProps): ReactNode {
+/** `accessory` keeps to the trailing edge at any text size. */
+function RowContent(props: RowContentProps & { accessory?: ReactNode }): ReactNode {
   const { title, titleColor = 'text', subtitle, subtitleColor = 'secondary', lines, icon } = props;
+  const stacked = useRoom().cramped && Boolean(props.children);
   return (
     <Cell
       testID={props.testID}
@@ -50,13 +54,20 @@ function RowContent(props: RowContentProps): ReactNode {
             {subtitle}
           </Text>
         ) : null}
+        {stacked && (
+          <View flexDirection="row" flexWrap="wrap" alignItems="center" gap="sm" paddingTop={3}>
+            {props.children}
+          </View>
+        )}
       </View>
-      {props.children}
+      {!stacked && props.children}
+      {props.accessory}
     </Cell>
   );
 }
 
 interface RowProps extends RowContentProps {
+  /** Opens a screen or a sheet. */
   onPress?: () => void;
   /** Pass false for a row that acts in place and opens nothing. */
   chevron?: boolean;
@@ -64,27 +75,38 @@ interface RowProps extends RowContentProps {
   label?: string;
 }
 
-export function Row({
-  onPress,
-  chevron = true,
-  label,
-  testID,
-  children,
-  ...content
-}: RowProps): ReactNode {
-  if (!onPress) {
-    return (
-      <RowContent {...content} testID={testID}>
-        {children}
-      </RowContent>
-    );
-  }
+export function Row({ onPress, chevron = true, label, testID, ...content }: RowProps): ReactNode {
+  if (!onPress) return <RowContent {...content} testID={testID} />;
   return (
     <Touchable feedback="highlight" aria-label={label} testID={testID} onPress={() => onPress()}>
-      <RowContent {...content}>
-        {children}
-        {chevron && <Icon glyph={ChevronRight} size={16} />}
-      </RowContent>
+      <RowContent {...content} accessory={chevron && <Icon glyph={ChevronRight} size={16} />} />
+    </Touchable>
+  );
+}
+
+interface ActionRowProps extends Pick<RowContentProps, 'title' | 'subtitle' | 'icon'> {
+  trailingIcon?: Glyph;
+  busy?: boolean;
+  onPress: () => void;
+}
+
+/** A command, worded as a verb and drawn in the accent colour. */
+export function ActionRow({ trailingIcon, busy, onPress, ...content }: ActionRowProps): ReactNode {
+  const atRest = trailingIcon && <Icon glyph={trailingIcon} color="accent" />;
+  return (
+    <Touchable
+      feedback="highlight"
+      aria-label={content.title}
+      accessibilityHint={content.subtitle}
+      aria-busy={busy}
+      onPress={() => onPress()}
+    >
+      <RowContent
+        {...content}
+        titleColor="accent"
+        iconColor="accent"
+        accessory={busy ? <Spinner /> : atRest}
+      />
     </Touchable>
   );
 }
@@ -95,7 +117,7 @@ interface ChoiceRowProps extends RowContentProps {
 }
 
 /** One of several options, ticked when chosen. */
-export function ChoiceRow({ chosen, onPress, children, ...content }: ChoiceRowProps): ReactNode {
+export function ChoiceRow({ chosen, onPress, ...content }: ChoiceRowProps): ReactNode {
   return (
     <Touchable
       feedback="highlight"
@@ -103,10 +125,10 @@ export function ChoiceRow({ chosen, onPress, children, ...content }: ChoiceRowPr
       accessibilityState={{ selected: chosen }}
       onPress={() => onPress()}
     >
-      <RowContent {...content}>
-        {children}
-        <View width={18}>{chosen && <Icon glyph={Check} color="accent" />}</View>
-      </RowContent>
+      <RowContent
+        {...content}
+        accessory={<View width={18}>{chosen && <Icon glyph={Check} color="accent" />}</View>}
+      />
     </Touchable>
   );
 }
@@ -119,15 +141,19 @@ interface SwitchRowProps extends Omit<RowContentProps, 'children'> {
 export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactNode {
   const palette = usePalette();
   return (
-    <RowContent {...content}>
-      <Switch
-        aria-label={content.title}
-        value={value}
-        onValueChange={onChange}
-        hitSlop={12}
-        trackColor={{ true: palette.accent }}
-        {...(isWeb && { activeThumbColor: 'white', style: { height: 26 } })}
-      />
-    </RowContent>
+    <RowContent
+      {...content}
+      accessory={
+        <Switch
+          aria-label={content.title}
+          value={value}
+          onValueChange={onChange}
+          hitSlop={12}
+          thumbColor="white"
+          trackColor={{ true: palette.accent, false: palette.secondary }}
+          {...(isWeb && { activeThumbColor: 'white', style: { height: 26 } })}
+        />
+      }
+    />
   );
 }

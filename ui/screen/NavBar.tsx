@@ -7,8 +7,14 @@ import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 import { TOUCH_TARGET } from '../theme/theme';
 import { t } from '../words/strings';
+import { useRoom } from './useRoom';
 
-const Side = styled(View, { flex: 1, flexDirection: 'row', alignItems: 'center', minWidth: 78 });
+const Side = styled(View, {
+  flexGrow: 1,
+  flexDirection: 'row',
+  alignItems: 'center',
+  variants: { centresTitle: { true: { flexBasis: 0, minWidth: 78 } } } as const,
+});
 
 /** Pulls IconButtons out by their own padding, so that the last glyph meets the margin. */
 export const NavBarIcons = styled(View, { flexDirection: 'row', marginRight: -11 });
@@ -22,17 +28,18 @@ interface NavBarProps {
 
 /** The top bar of a screen, clear of the status bar. */
 export function NavBar({ leading, title, trailing }: NavBarProps): ReactNode {
+  const { narrow } = useRoom();
   const top = Math.max(useSafeAreaInsets().top, 6);
   return (
     <View
       flexDirection="row"
       alignItems="center"
-      gap="xs"
+      gap="sm"
       paddingHorizontal="lg"
       paddingTop={top}
       minHeight={top + TOUCH_TARGET}
     >
-      <Side>{leading}</Side>
+      <Side centresTitle={!narrow}>{leading}</Side>
       <View flexShrink={1}>
         {typeof title === 'string' ? (
           <Text variant="headline" role="heading" aria-level={1} numberOfLines={1}>
@@ -42,13 +49,16 @@ export function NavBar({ leading, title, trailing }: NavBarProps): ReactNode {
           title
         )}
       </View>
-      <Side justifyContent="flex-end">{trailing}</Side>
+      <Side centresTitle={!narrow} justifyContent="flex-end">
+        {trailing}
+      </Side>
     </View>
   );
 }
 
-/** `label` names the screen that it returns to. */
+/** `label` names the screen that it returns to. On a narrow screen it yields to the title. */
 export function BackButton({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+  const { narrow } = useRoom();
   return (
     <Touchable
       aria-label={t('backTo', { label })}
@@ -57,9 +67,11 @@ export function BackButton({ label, onPress }: { label: string; onPress: () => v
     >
       <View flexDirection="row" alignItems="center">
         <Icon glyph={ChevronLeft} color="accent" size={24} />
-        <Text color="accent" fontSize={16} flexShrink={1} numberOfLines={1}>
-          {label}
-        </Text>
+        {!narrow && (
+          <Text color="accent" fontSize={16} flexShrink={1} numberOfLines={1}>
+            {label}
+          </Text>
+        )}
       </View>
     </Touchable>
   );

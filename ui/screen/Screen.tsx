@@ -49,20 +49,43 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** A longer title, such as a generated ID, is set smaller so that it shows whole. */
+const LONGEST_LARGE_TITLE = 18;
+
 interface ScreenTitleProps {
   title: string;
   subtitle?: string;
-  /** At the title's trailing edge, such as a Badge. */
+  /** Beside the title, or under it where both do not fit. */
+  badge?: ReactNode;
+  /** A button at the trailing edge. */
   children?: ReactNode;
 }
 
-export function ScreenTitle({ title, subtitle, children }: ScreenTitleProps): ReactNode {
+export function ScreenTitle({ title, subtitle, badge, children }: ScreenTitleProps): ReactNode {
   return (
     <View gap={2}>
-      <View flexDirection="row" alignItems="center" gap="sm">
-        <Text variant="title" role="heading" aria-level={1} flex={1} numberOfLines={3}>
-          {title}
-        </Text>
+      <View flexDirection="row" alignItems="flex-start" gap="sm">
+        <View
+          flex={1}
+          flexDirection="row"
+          flexWrap="wrap"
+          alignItems="center"
+          justifyContent="space-between"
+          columnGap="sm"
+          rowGap="xs"
+        >
+          <Text
+            variant={title.length > LONGEST_LARGE_TITLE ? 'smallTitle' : 'title'}
+            role="heading"
+            aria-level={1}
+            maxWidth="100%"
+            numberOfLines={4}
+            maxFontSizeMultiplier={1.5}
+          >
+            {title}
+          </Text>
+          {badge}
+        </View>
         {children}
       </View>
       {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

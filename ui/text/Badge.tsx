@@ -1,5 +1,6 @@
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
+import { useRoom } from '../screen/useRoom';
 import type { Tone } from '../theme/theme';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
@@ -27,6 +28,25 @@ export function Badge({ label, tone, icon, testID }: BadgeProps): ReactNode {
       <Text variant="label" color={tone} testID={testID}>
         {label}
       </Text>
+    </View>
+  );
+}
+
+/** A name with a badge at its trailing edge, or under it in large text. */
+export function Badged({ badge, children }: { badge: ReactNode; children: ReactNode }): ReactNode {
+  const { cramped } = useRoom();
+  return (
+    <View
+      flexDirection={cramped ? 'column' : 'row'}
+      alignItems="flex-start"
+      justifyContent="space-between"
+      columnGap="sm"
+      rowGap="xs"
+    >
+      <View flexShrink={1} alignSelf={cramped ? 'stretch' : 'center'}>
+        {children}
+      </View>
+      {badge}
     </View>
   );
 }

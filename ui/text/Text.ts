@@ -14,6 +14,7 @@ export const Text = styled(BaseText, {
     variant: {
       largeTitle: { fontFamily: 'bold', fontSize: 32, lineHeight: 1.2, letterSpacing: -0.6 },
       title: { fontFamily: 'bold', fontSize: 27, lineHeight: 1.2, letterSpacing: -0.5 },
+      smallTitle: { fontFamily: 'bold', fontSize: 20, lineHeight: 1.4, letterSpacing: -0.3 },
       figure: { fontFamily: 'bold', fontSize: 22, lineHeight: 1.25, fontVariant: ['tabular-nums'] },
       headline: { fontFamily: 'semibold', fontSize: 17, lineHeight: 1.3, letterSpacing: -0.2 },
       value: { fontFamily: 'semibold', fontVariant: ['tabular-nums'] },

@@ -30,6 +30,11 @@ export function formatNumber(value: number): string {
   return numberFormat().format(value);
 }
 
+/** Joins the parts that are there into one line. */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
 const BYTE_UNITS = ['B', 'kB', 'MB', 'GB', 'TB'];
 
 /** 1.2 MB */

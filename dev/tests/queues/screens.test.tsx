@@ -46,5 +46,5 @@ it('samples an open queue every 5 s, only while it is on show and its server is 
   expect(await samplesIn(30 * SECOND)).toBe(0);
 
   act(() => updatePresence(runtime, { online: false }));
-  expect(screen.getByText(/offline, so these figures are stale/)).toBeTruthy();
+  expect(screen.getByText(/What you see is stale/)).toBeTruthy();
 });

@@ -1,5 +1,5 @@
 import { type AdProvider, sendAdEvent, useAdSlot, useRuntime } from '@midwatch/state';
-import { Button, Group, Row, Sheet, showToast, Text } from '@midwatch/ui';
+import { ActionRow, Button, Group, Row, Sheet, showToast, Text } from '@midwatch/ui';
 import Flag from 'lucide-react-native/icons/flag';
 import Info from 'lucide-react-native/icons/info';
 import Shield from 'lucide-react-native/icons/shield';
@@ -40,12 +40,10 @@ export function AdMenu({ provider, open, onClose }: AdMenuProps): ReactNode {
         <Group>
           <Row icon={Info} title={t('why')} onPress={closeAnd(() => setExplaining(true))} />
           {showing && (
-            <Row
+            <ActionRow
               icon={Flag}
               title={t('report')}
-              label={t('report')}
               subtitle={t('reportDetail')}
-              chevron={false}
               onPress={closeAnd(report)}
             />
           )}

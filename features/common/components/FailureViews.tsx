@@ -1,10 +1,9 @@
 import type { Failure } from '@midwatch/core';
 import { EmptyState, Notice, TextButton } from '@midwatch/ui';
-import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useContext } from 'react';
 import { describeFailure, isMendedByEditing } from '../describeFailure';
-import { routes } from '../routes';
+import { editServerAction } from '../editServerAction';
 import { RouteServerContext } from '../routeServer';
 import { t } from '../strings';
 
@@ -23,12 +22,7 @@ export function FailureState({ failure, onRetry }: FailureProps): ReactNode {
       {...describeFailure(failure)}
       action={onRetry && { label: t('tryAgain'), onPress: onRetry }}
     >
-      {server && isMendedByEditing(failure) && (
-        <TextButton
-          label={t('editServer')}
-          onPress={() => router.push(routes.editServer(server.id))}
-        />
-      )}
+      {server && isMendedByEditing(failure) && <TextButton {...editServerAction(server.id)} />}
     </EmptyState>
   );
 }

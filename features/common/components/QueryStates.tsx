@@ -18,10 +18,16 @@ export function QueryPlaceholder({ query }: QueryProps): ReactNode {
   return <FailureState failure={failureOf(query.error)} onRetry={() => query.refetch()} />;
 }
 
+/** Nothing while the phone is online. */
+export function OfflineNotice(): ReactNode {
+  const online = usePresence((presence) => presence.online);
+  return !online && <Notice icon={WifiOff} title={t('offline')} detail={t('offlineStale')} />;
+}
+
 /** Above a query's data, when that could not be renewed. */
 export function StaleNotice({ query }: QueryProps): ReactNode {
   const online = usePresence((presence) => presence.online);
-  if (!online) return <Notice icon={WifiOff} title={t('offline')} detail={t('offlineStale')} />;
+  if (!online) return <OfflineNotice />;
   if (!query.error) return null;
   return (
     <FailureNotice

@@ -1,6 +1,6 @@
 import { type JsonObject, type StoredDocument, summariseJson } from '@midwatch/core';
 import type { FilterPlace } from '@midwatch/state';
-import { Row } from '@midwatch/ui';
+import { dotted, Row } from '@midwatch/ui';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { routes } from '../../common';
@@ -16,10 +16,8 @@ interface DocumentRowProps extends FilterPlace {
 function preview({ data, createdAt, updatedAt }: StoredDocument, sortedBy = ''): string {
   const values: JsonObject = { ...data, $createdAt: createdAt, $updatedAt: updatedAt };
   const filled = Object.keys(data).filter((key) => key !== sortedBy && data[key] !== null);
-  return (sortedBy in values ? [sortedBy, ...filled] : filled)
-    .slice(0, PREVIEWED_FIELDS)
-    .map((key) => `${key}: ${summariseJson(values[key] ?? null)}`)
-    .join(' · ');
+  const shown = (sortedBy in values ? [sortedBy, ...filled] : filled).slice(0, PREVIEWED_FIELDS);
+  return dotted(...shown.map((key) => `${key}: ${summariseJson(values[key] ?? null)}`));
 }
 
 export const DocumentRow = memo(function DocumentRow({

@@ -11,14 +11,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router, Stack } from 'expo-router';
 import Table from 'lucide-react-native/icons/table-2';
 import type { ReactNode } from 'react';
-import {
-  ListTitle,
-  routes,
-  ServerList,
-  usePages,
-  useRouteParam,
-  useRouteServer,
-} from '../../common';
+import { routes, ServerList, usePages, useRouteParam, useRouteServer } from '../../common';
 import { t } from '../strings';
 
 export function CollectionsScreen(): ReactNode {
@@ -39,14 +32,9 @@ export function CollectionsScreen(): ReactNode {
     <>
       <Stack.Screen options={{ title }} />
       <ServerList
+        title={title}
         pages={pages}
-        header={
-          <ListTitle
-            title={title}
-            pages={pages}
-            describeTotal={(total) => t('collectionCount', total)}
-          />
-        }
+        describeTotal={(total) => t('collectionCount', total)}
         renderRow={(collection) => (
           <Row
             icon={Table}

@@ -4,7 +4,7 @@ import { EmptyState, Row } from '@midwatch/ui';
 import { router } from 'expo-router';
 import DatabaseIcon from 'lucide-react-native/icons/database';
 import type { ReactNode } from 'react';
-import { ListTitle, routes, ServerList, usePages, useRouteServer } from '../../common';
+import { routes, ServerList, usePages, useRouteServer } from '../../common';
 import { t } from '../strings';
 
 export function DatabasesScreen(): ReactNode {
@@ -20,14 +20,9 @@ export function DatabasesScreen(): ReactNode {
 
   return (
     <ServerList
+      title={t('databases')}
       pages={pages}
-      header={
-        <ListTitle
-          title={t('databases')}
-          pages={pages}
-          describeTotal={(total) => t('databaseCount', total)}
-        />
-      }
+      describeTotal={(total) => t('databaseCount', total)}
       renderRow={(database) => (
         <Row
           icon={DatabaseIcon}

@@ -1,11 +1,16 @@
 import type { DocumentPath } from '@midwatch/core';
 import { documentQuery, useRuntime } from '@midwatch/state';
-import { Footnote, IconButton, NavBarIcons, PagedList, Screen, ScreenTitle } from '@midwatch/ui';
+import { Footnote, PagedList, Screen, ScreenTitle } from '@midwatch/ui';
 import { useQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ComponentType, ReactNode } from 'react';
-import { QueryPlaceholder, StaleNotice, useRouteParam, useRouteServer } from '../../common';
+import {
+  QueryPlaceholder,
+  RefreshButton,
+  StaleNotice,
+  useRouteParam,
+  useRouteServer,
+} from '../../common';
 import { JsonLine } from '../components/JsonLine';
 import { SystemFields } from '../components/SystemFields';
 import { t } from '../strings';
@@ -39,14 +44,7 @@ export function DocumentScreen({ Actions }: DocumentScreenProps): ReactNode {
         header={
           <>
             <ScreenTitle title={path.documentId}>
-              <NavBarIcons>
-                <IconButton
-                  label={t('refresh')}
-                  icon={RefreshCw}
-                  busy={query.isRefetching}
-                  onPress={refresh}
-                />
-              </NavBarIcons>
+              <RefreshButton busy={query.isRefetching} onPress={refresh} />
             </ScreenTitle>
             {document && <StaleNotice query={query} />}
             {document && lines.length === 0 && <Footnote text={t('noFields')} />}

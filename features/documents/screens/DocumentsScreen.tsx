@@ -6,14 +6,7 @@ import { router, Stack } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import {
-  FailureNotice,
-  ListTitle,
-  routes,
-  ServerList,
-  usePages,
-  useRouteServer,
-} from '../../common';
+import { FailureNotice, routes, ServerList, usePages, useRouteServer } from '../../common';
 import { DocumentRow } from '../components/DocumentRow';
 import { FilterBar } from '../components/FilterBar';
 import { t } from '../strings';
@@ -46,17 +39,12 @@ export function DocumentsScreen(): ReactNode {
 
   function change(next: Filter): boolean {
     const applied = applyFilter(runtime, place, next);
-    if (!applied) router.push(routes.upgrade('filters'));
+    if (!applied) router.navigate(routes.upgrade('filters'));
     return applied;
   }
 
   const header = (
     <>
-      <ListTitle
-        title={title}
-        pages={pages}
-        describeTotal={(total) => t(clauses.length > 0 ? 'matchCount' : 'documentCount', total)}
-      />
       {collection.data && (
         <FilterBar
           key={collection.data.id}
@@ -91,7 +79,9 @@ export function DocumentsScreen(): ReactNode {
     <>
       <Stack.Screen options={{ title }} />
       <ServerList
+        title={title}
         pages={pages}
+        describeTotal={(total) => t(clauses.length > 0 ? 'matchCount' : 'documentCount', total)}
         header={header}
         renderRow={(document) => (
           <DocumentRow {...place} document={document} sortedBy={sort?.field} />

@@ -6,7 +6,7 @@ import {
   type Server,
 } from '@midwatch/core';
 import { useSnapshot } from '@midwatch/state';
-import { formatDateTime, Row, Text, useNow } from '@midwatch/ui';
+import { dotted, formatDateTime, Row, Text, useNow } from '@midwatch/ui';
 import type { ReactNode } from 'react';
 import { describeFailure } from '../../common';
 import { t } from '../strings';
@@ -41,7 +41,7 @@ export function CertificateRow({ server }: { server: Server }): ReactNode {
   const { domain, issuer, expiresAt } = certificate;
   const end = t(expiresAt > now ? 'expires' : 'ended', { time: formatDateTime(expiresAt) });
   const lines = [
-    [issuer, end].filter(Boolean).join(' · '),
+    dotted(issuer, end),
     failure && t('lastKnownCertificate', { why: whyNotChecked(failure) }),
   ];
   return (

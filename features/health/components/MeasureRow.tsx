@@ -1,6 +1,6 @@
 import { isSlowCheckDue, isTimeCheckSafe, MINUTE, type Server } from '@midwatch/core';
 import { measureDrift, useRuntime, useSnapshot, useVerdict } from '@midwatch/state';
-import { Row, Spinner, useNow } from '@midwatch/ui';
+import { ActionRow, Row, useNow } from '@midwatch/ui';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { t } from '../strings';
@@ -18,15 +18,11 @@ export function MeasureRow({ server }: { server: Server }): ReactNode {
     return <Row title={t('measureHung')} subtitle={t('measureHungDetail')} />;
   }
   return (
-    <Row
-      label={t('measure')}
+    <ActionRow
       title={t('measure')}
-      titleColor="accent"
       subtitle={t('measureRisk')}
-      chevron={false}
+      busy={measuring.isPending}
       onPress={measuring.mutate}
-    >
-      {measuring.isPending && <Spinner />}
-    </Row>
+    />
   );
 }

@@ -1,11 +1,9 @@
 import type { Server } from '@midwatch/core';
 import { EmptyState, Group } from '@midwatch/ui';
-import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
-import { routes } from '../../common';
+import { editServerAction } from '../../common';
 import { describeReason } from '../describeReason';
-import { t } from '../strings';
 
 export function ScopeCard({ server }: { server: Server }): ReactNode {
   return (
@@ -13,10 +11,7 @@ export function ScopeCard({ server }: { server: Server }): ReactNode {
       <EmptyState
         icon={KeyRound}
         {...describeReason({ type: 'scopeMissing' })}
-        action={{
-          label: t('editServer'),
-          onPress: () => router.push(routes.editServer(server.id)),
-        }}
+        action={editServerAction(server.id)}
       />
     </Group>
   );

@@ -2,11 +2,11 @@ import { lacksHealthScope, type Server } from '@midwatch/core';
 import { useSnapshot } from '@midwatch/state';
 import { Cell, Group, View } from '@midwatch/ui';
 import type { ReactNode } from 'react';
-import { FailedRunsLink } from '../../runs';
 import { t } from '../strings';
 import { CheckedLine } from './CheckedLine';
 import { ServerStatusBadge } from './StatusBadge';
-import { EditServerRow, VerdictLines } from './VerdictLines';
+import { VerdictLines } from './VerdictLines';
+import { VerdictLinks } from './VerdictLinks';
 
 export function Summary({ server }: { server: Server }): ReactNode {
   const { version, services } = useSnapshot(server);
@@ -26,8 +26,7 @@ export function Summary({ server }: { server: Server }): ReactNode {
         </View>
         {!lacksHealthScope(services) && <VerdictLines server={server} withAdvice />}
       </Cell>
-      <EditServerRow server={server} />
-      <FailedRunsLink server={server} />
+      <VerdictLinks server={server} />
     </Group>
   );
 }

@@ -1,14 +1,10 @@
 import { type Reason, type Server, statusOfReason } from '@midwatch/core';
 import { useVerdict } from '@midwatch/state';
-import { Row, Text, View } from '@midwatch/ui';
-import { router } from 'expo-router';
-import Pencil from 'lucide-react-native/icons/pencil';
+import { Text, View } from '@midwatch/ui';
 import type { ReactNode } from 'react';
-import { routes } from '../../common';
 import { QueueLines } from '../../queues';
 import { RunNotes } from '../../runs';
 import { describeReason } from '../describeReason';
-import { t } from '../strings';
 
 interface VerdictLinesProps {
   server: Server;
@@ -42,20 +38,5 @@ export function VerdictLines({ server, withAdvice }: VerdictLinesProps): ReactNo
       <QueueLines server={server} only="notes" />
       <RunNotes server={server} />
     </>
-  );
-}
-
-/** The way to Edit Server, where the saved endpoint, project or key is at fault. */
-export function EditServerRow({ server }: { server: Server }): ReactNode {
-  const { reasons } = useVerdict(server);
-  if (!reasons.some(({ type }) => type === 'noAccess' || type === 'somethingElse')) return null;
-  return (
-    <Row
-      title={t('editServer')}
-      titleColor="accent"
-      icon={Pencil}
-      iconColor="accent"
-      onPress={() => router.push(routes.editServer(server.id))}
-    />
   );
 }

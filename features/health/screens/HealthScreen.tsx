@@ -10,12 +10,11 @@ import { Button, Screen, ScrollBody, Section, usePullToRefresh } from '@midwatch
 import { useFocusEffect } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactNode, useCallback, useEffect } from 'react';
-import { useRouteServer } from '../../common';
+import { OfflineNotice, useRouteServer } from '../../common';
 import { ServerQueues } from '../../queues';
 import { CertificateRow } from '../components/CertificateRow';
 import { DriftRow } from '../components/DriftRow';
 import { MeasureRow } from '../components/MeasureRow';
-import { OfflineNotice } from '../components/OfflineNotice';
 import { ScopeCard } from '../components/ScopeCard';
 import { Services } from '../components/Services';
 import { Summary } from '../components/Summary';

@@ -1,28 +1,38 @@
 import { countFleet } from '@midwatch/core';
 import { useServers } from '@midwatch/state';
-import { Badge, IconButton, NavBar, NavBarIcons, Text, usePullToRefresh, View } from '@midwatch/ui';
+import {
+  Badge,
+  IconButton,
+  NavBar,
+  NavBarIcons,
+  Text,
+  usePullToRefresh,
+  useRoom,
+  View,
+} from '@midwatch/ui';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { routes } from '../../common';
 import { useStandings } from '../standings';
 import { t } from '../strings';
 import { useRefreshFleet } from '../useRefreshFleet';
 import { FleetBar } from './FleetBar';
 
-/** In points of text size. Below it the title shares the top bar, to leave the cards more room. */
-const SHORT_SCREEN = 700;
-
 export function FleetHeader(): ReactNode {
   const hasServers = useServers().length > 0;
   const { refreshing, onRefresh } = usePullToRefresh(useRefreshFleet());
-  const { height, fontScale } = useWindowDimensions();
-  const short = height / fontScale < SHORT_SCREEN;
+  // On a short screen the title shares the top bar, to leave the cards more room.
+  const { short } = useRoom();
   const title = (
-    <Text variant={short ? 'title' : 'largeTitle'} role="heading" aria-level={1} numberOfLines={1}>
+    <Text
+      variant={short ? 'title' : 'largeTitle'}
+      role="heading"
+      aria-level={1}
+      maxFontSizeMultiplier={1.5}
+    >
       {t('title')}
     </Text>
   );
@@ -73,7 +83,7 @@ function FleetCount(): ReactNode {
       columnGap="sm"
       minHeight={26}
     >
-      <Text variant="headline" fontVariant={['tabular-nums']}>
+      <Text variant="headline" fontVariant={['tabular-nums']} maxWidth="100%">
         {t('count', { healthy, total })}
       </Text>
       {healthyWithNote > 0 && (

@@ -9,7 +9,7 @@ import { Notice, View } from '@midwatch/ui';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { OfflineNotice } from '../../health';
+import { OfflineNotice } from '../../common';
 import { useStandings } from '../standings';
 import { t } from '../strings';
 

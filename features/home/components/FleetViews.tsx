@@ -1,8 +1,9 @@
+import { useQueueAttentionCount } from '@midwatch/state';
 import { formatNumber, Pill, SPACE, View } from '@midwatch/ui';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { AdSlotSpacer } from '../../ads';
-import { FleetQueues, useQueueAttentionCount } from '../../queues';
+import { FleetQueues } from '../../queues';
 import { FleetFailedRuns, useFleetFailedRunCount } from '../../runs';
 import { t } from '../strings';
 import { ServerCards } from './ServerCards';

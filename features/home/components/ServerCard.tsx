@@ -1,12 +1,11 @@
 import type { Server } from '@midwatch/core';
 import { useMayOpenServer } from '@midwatch/state';
-import { Cell, Group, Icon, Text, Touchable, View } from '@midwatch/ui';
+import { Badged, Cell, Group, Icon, Text, Touchable, View } from '@midwatch/ui';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactNode } from 'react';
 import { routes } from '../../common';
-import { CheckedLine, EditServerRow, ServerStatusBadge, VerdictLines } from '../../health';
-import { FailedRunsLink } from '../../runs';
+import { CheckedLine, ServerStatusBadge, VerdictLines, VerdictLinks } from '../../health';
 import { t } from '../strings';
 
 /** Each of its parts follows this server alone, so another's answer redraws nothing here. */
@@ -22,12 +21,9 @@ export const ServerCard = memo(function ServerCard({ server }: { server: Server 
       >
         <Cell gap="xs">
           <View paddingBottom={2}>
-            <View flexDirection="row" alignItems="flex-start" gap="sm">
-              <Text variant="headline" flex={1} numberOfLines={2}>
-                {server.name}
-              </Text>
-              <ServerStatusBadge server={server} testID="server-status" />
-            </View>
+            <Badged badge={<ServerStatusBadge server={server} testID="server-status" />}>
+              <Text variant="headline">{server.name}</Text>
+            </Badged>
             <CheckedLine server={server} lead={t(server.kind)} />
           </View>
           <VerdictLines server={server} />
@@ -41,8 +37,7 @@ export const ServerCard = memo(function ServerCard({ server }: { server: Server 
           )}
         </Cell>
       </Touchable>
-      <EditServerRow server={server} />
-      <FailedRunsLink server={server} />
+      <VerdictLinks server={server} />
     </Group>
   );
 });

@@ -1,5 +1,5 @@
 import { type Billing, useRuntime, useSetting } from '@midwatch/state';
-import { Row, Section, Spinner, Text, View } from '@midwatch/ui';
+import { ActionRow, Row, Section, Text, View } from '@midwatch/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { routes } from '../../common';
@@ -11,16 +11,12 @@ function RestoreRow({ billing }: { billing: Billing }): ReactNode {
   const { run, running, setback } = useCheckout(billing);
   return (
     <>
-      <Row
+      <ActionRow
         title={t('restore')}
-        label={t('restore')}
-        titleColor="accent"
         subtitle={t('restoreDetail')}
-        chevron={false}
+        busy={running !== null}
         onPress={() => run('restore')}
-      >
-        {running && <Spinner />}
-      </Row>
+      />
       {setback && (
         <View padding="sm" paddingTop={0}>
           <SetbackNotice setback={setback} />

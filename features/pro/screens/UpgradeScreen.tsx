@@ -37,7 +37,10 @@ export function UpgradeScreen(): ReactNode {
 
   return (
     <Screen>
-      <NavBar leading={<TextButton label={t('close')} onPress={goBack} />} />
+      <NavBar
+        leading={<TextButton label={t('close')} onPress={goBack} />}
+        title={isPro ? undefined : t('screen')}
+      />
       <ScrollBody>
         <View
           alignSelf="flex-start"
@@ -49,7 +52,7 @@ export function UpgradeScreen(): ReactNode {
           <Icon glyph={MoonStar} color="accent" size={36} />
         </View>
         <View gap={6} paddingBottom={6}>
-          <Text variant="largeTitle" role="heading" aria-level={1}>
+          <Text variant="largeTitle" role="heading" aria-level={2}>
             {t('title')}
           </Text>
           <Text color="secondary">{isPro ? t('ownedReason') : describeReason(reason)}</Text>

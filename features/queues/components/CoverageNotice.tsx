@@ -2,9 +2,8 @@ import type { QueueOverview } from '@midwatch/core';
 import { usePresence } from '@midwatch/state';
 import { Notice } from '@midwatch/ui';
 import { router } from 'expo-router';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { routes, useRouteServer } from '../../common';
+import { OfflineNotice, routes, useRouteServer } from '../../common';
 import { t } from '../strings';
 import { coverageWords } from '../words';
 
@@ -18,7 +17,7 @@ export function CoverageNotice({ overview }: { overview: QueueOverview }): React
     onPress: () => router.dismissTo(routes.health(server.id)),
   };
 
-  if (!online) return <Notice icon={WifiOff} title={t('offline')} detail={t('offlineDetail')} />;
+  if (!online) return <OfflineNotice />;
   if (missing)
     return <Notice {...missing} action={'failure' in overview.coverage ? seeHealth : undefined} />;
   return overview.stale && <Notice title={t('staleFigures')} detail={t('staleDetail')} />;

@@ -4,7 +4,7 @@ import { EmptyState, Row, ScrollBody, Section } from '@midwatch/ui';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { routes } from '../../common';
+import { OfflineNotice, routes } from '../../common';
 import { t } from '../strings';
 import { coverageWords } from '../words';
 import { QueueRow } from './QueueRow';
@@ -26,6 +26,7 @@ export function FleetQueues({ footer }: { footer?: ReactNode }): ReactNode {
 
   return (
     <ScrollBody onRefresh={() => refreshServers(runtime, servers)}>
+      <OfflineNotice />
       {groups.length === 0 && fleet.anyRead && (
         <EmptyState
           icon={CircleCheck}
@@ -54,7 +55,7 @@ export function FleetQueues({ footer }: { footer?: ReactNode }): ReactNode {
               key={installation.server.id}
               title={nameOf(installation)}
               subtitle={coverageWords(installation.overview.coverage)?.title}
-              onPress={() => router.push(routes.queues(installation.server.id))}
+              onPress={() => router.navigate(routes.queues(installation.server.id))}
             />
           ))}
         </Section>

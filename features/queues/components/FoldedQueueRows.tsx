@@ -1,5 +1,5 @@
 import { needsAttention, type QueueReport } from '@midwatch/core';
-import { Row } from '@midwatch/ui';
+import { ActionRow } from '@midwatch/ui';
 import { type ReactNode, useState } from 'react';
 import { t } from '../strings';
 import { QueueRow } from './QueueRow';
@@ -29,10 +29,8 @@ export function FoldedQueueRows({ serverId, reports, stale }: FoldedQueueRowsPro
         <QueueRow key={report.name} serverId={serverId} report={report} stale={stale} />
       ))}
       {idle.length > 0 && (
-        <Row
+        <ActionRow
           title={unfolded ? t('hideEmpty') : t('showEmpty', { count: idle.length })}
-          titleColor="accent"
-          chevron={false}
           onPress={() => setUnfolded(!unfolded)}
         />
       )}

@@ -47,13 +47,17 @@ export function QueueHeadline({ report }: { report: QueueReport }): ReactNode {
   const { icon, tone } = LOOKS[report.reading?.kind ?? 'tooFewSamples'];
   return (
     <>
-      <ScreenTitle title={queueTitle(report.name)} subtitle={queueImpact(report.name)}>
-        <Badge
-          label={readingWord(report)}
-          icon={icon}
-          tone={isHeldUp(report) ? 'degraded' : tone}
-        />
-      </ScreenTitle>
+      <ScreenTitle
+        title={queueTitle(report.name)}
+        subtitle={queueImpact(report.name)}
+        badge={
+          <Badge
+            label={readingWord(report)}
+            icon={icon}
+            tone={isHeldUp(report) ? 'degraded' : tone}
+          />
+        }
+      />
       <Figures figures={figuresOf(report)} />
     </>
   );

@@ -1,14 +1,10 @@
 import { needsAttention, type QueueReport, SECOND } from '@midwatch/core';
-import { formatNumber, Row, Sparkline, Text, useNow, View } from '@midwatch/ui';
+import { formatNumber, Row, Sparkline, Text, useNow, useRoom, View } from '@midwatch/ui';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { routes } from '../../common';
 import { queueTitle, t } from '../strings';
 import { rowText, toneOf } from '../words';
-
-/** Below this, the sparkline goes under the size to leave the words room. */
-const SIDE_BY_SIDE_WIDTH = 360;
 
 interface QueueRowProps {
   serverId: string;
@@ -25,8 +21,9 @@ export const QueueRow = memo(function QueueRow({
   stale,
 }: QueueRowProps): ReactNode {
   const now = useNow(30 * SECOND);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < SIDE_BY_SIDE_WIDTH;
+  const { narrow, cramped } = useRoom();
+  // Beside the words on a small phone, the sparkline goes under the size to leave them room.
+  const piled = narrow && !cramped;
   const { name, size, recent } = report;
   const queue = queueTitle(name);
 
@@ -36,12 +33,12 @@ export const QueueRow = memo(function QueueRow({
       title={serverName ? t('onServer', { queue, server: serverName }) : queue}
       subtitle={rowText(report, stale, now)}
       subtitleColor={needsAttention(report) && !stale ? 'degraded' : 'secondary'}
-      onPress={() => router.push(routes.queue(serverId, { name }))}
+      onPress={() => router.navigate(routes.queue(serverId, { name }))}
     >
       {size !== null && (
         <View
-          flexDirection={isNarrow ? 'column-reverse' : 'row'}
-          alignItems={isNarrow ? 'flex-end' : 'center'}
+          flexDirection={piled ? 'column-reverse' : cramped ? 'row-reverse' : 'row'}
+          alignItems={piled ? 'flex-end' : 'center'}
           columnGap="sm"
         >
           {size > 0 && <Sparkline points={recent} tone={stale ? 'secondary' : toneOf(report)} />}
@@ -49,7 +46,7 @@ export const QueueRow = memo(function QueueRow({
             variant="value"
             color={stale || size === 0 ? 'secondary' : 'text'}
             flexShrink={0}
-            minWidth={44}
+            minWidth={cramped ? 0 : 44}
             textAlign="right"
           >
             {formatNumber(size)}

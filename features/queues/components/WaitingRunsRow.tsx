@@ -1,10 +1,10 @@
 import { SECOND, type Server } from '@midwatch/core';
 import { useWaitingRuns } from '@midwatch/state';
-import { formatDuration, formatNumber, Row, Text, useNow } from '@midwatch/ui';
+import { formatDuration, Row, Text, useNow } from '@midwatch/ui';
 import { router } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
-import { describeFailure, routes } from '../../common';
+import { describeFailure, formatAmount, routes } from '../../common';
 import { t } from '../strings';
 
 function describeRuns(runs: ReturnType<typeof useWaitingRuns>, now: number): string | undefined {
@@ -24,13 +24,9 @@ export function WaitingRunsRow({ server }: { server: Server }): ReactNode {
       icon={Hourglass}
       title={t('waitingRuns')}
       subtitle={describeRuns(runs, now)}
-      onPress={() => router.push(routes.waitingRuns(server.id))}
+      onPress={() => router.navigate(routes.waitingRuns(server.id))}
     >
-      {runs.state === 'read' && runs.count > 0 && (
-        <Text variant="value">
-          {runs.atLeast ? t('atLeast', { count: runs.count }) : formatNumber(runs.count)}
-        </Text>
-      )}
+      {runs.state === 'read' && runs.count > 0 && <Text variant="value">{formatAmount(runs)}</Text>}
     </Row>
   );
 }

@@ -1,5 +1,5 @@
 import { queueCommands, type QueueReport, QUEUES } from '@midwatch/core';
-import { Cell, copyText, Icon, Row, Section, Text, Touchable, View } from '@midwatch/ui';
+import { ActionRow, Cell, copyText, Icon, Section, Text, Touchable, View } from '@midwatch/ui';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { t } from '../strings';
@@ -63,14 +63,11 @@ export function WhatToCheck({ serverName, report, isMain, now }: WhatToCheckProp
         command={retry}
         warning={t('retryWarning')}
       />
-      <Row
+      <ActionRow
         title={t('copySummary')}
-        titleColor="accent"
-        chevron={false}
+        trailingIcon={Copy}
         onPress={() => void copyText(summaryText(serverName, report, now))}
-      >
-        <Icon glyph={Copy} color="accent" />
-      </Row>
+      />
     </Section>
   );
 }

@@ -1,5 +1,16 @@
 import { type CauseGroup, isUnfinished } from '@midwatch/core';
-import { Badge, Cell, formatAgo, Group, Icon, Text, Touchable, View } from '@midwatch/ui';
+import {
+  Badge,
+  Badged,
+  Cell,
+  dotted,
+  formatAgo,
+  Group,
+  Icon,
+  Text,
+  Touchable,
+  View,
+} from '@midwatch/ui';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { formatTotal } from '../../common';
@@ -8,7 +19,6 @@ import {
   amountValues,
   describeOutcome,
   describeResponse,
-  dotted,
   formatRunDuration,
   headlineOf,
 } from '../words';
@@ -38,29 +48,27 @@ function describeReach({ list, count, history }: CauseGroup, now: number): strin
 
 interface CauseCardProps {
   group: CauseGroup;
-  /** Given where causes of several servers are mixed. */
-  serverName?: string;
+  /** Where the runs come from, unless the screen's title says so. */
+  source: string;
   now: number;
   onPress: () => void;
 }
 
-export function CauseCard({ group, serverName, now, onPress }: CauseCardProps): ReactNode {
-  const { list, latest, count, history } = group;
+export function CauseCard({ group, source, now, onPress }: CauseCardProps): ReactNode {
+  const { latest, count, history } = group;
   const latestAgo = formatAgo(latest.createdAt, now);
+  const facts = dotted(describeReach(group, now), describeRuns(group));
   return (
     <Group>
       <Touchable feedback="highlight" testID="cause-row" onPress={onPress}>
         <Cell gap={6}>
-          <View flexDirection="row" alignItems="center" gap="sm">
-            <Text variant="caption" flex={1} numberOfLines={2}>
-              {dotted(serverName, list.fn.name)}
-            </Text>
-            {history?.isNew && <Badge label={t('new')} tone="down" />}
-          </View>
+          <Badged badge={history?.isNew && <Badge label={t('new')} tone="down" />}>
+            <Text variant="caption">{source || facts}</Text>
+          </Badged>
           <Text variant="mono" fontSize={14} numberOfLines={3}>
             {headlineOf(latest)}
           </Text>
-          <Text variant="caption">{dotted(describeReach(group, now), describeRuns(group))}</Text>
+          {source ? <Text variant="caption">{facts}</Text> : null}
           <View flexDirection="row" alignItems="center" gap="sm">
             <View flex={1} flexDirection="row" flexWrap="wrap" alignItems="baseline" columnGap="sm">
               <Text variant="value">{t('runs', amountValues({ count, atLeast: !history }))}</Text>

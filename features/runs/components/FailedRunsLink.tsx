@@ -1,12 +1,12 @@
 import { type Server, totalRuns } from '@midwatch/core';
 import { countFirst, type CountReading, useCountReading, useRuntime } from '@midwatch/state';
-import { formatDateTime, Row, type Tone } from '@midwatch/ui';
+import { dotted, formatDateTime, Row, type Tone } from '@midwatch/ui';
 import { router } from 'expo-router';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { type ReactNode, useEffect } from 'react';
 import { routes } from '../../common';
 import { t } from '../strings';
-import { amountValues, dotted, listNames } from '../words';
+import { amountValues, listNames } from '../words';
 
 function summarise(
   reading: CountReading,
@@ -31,18 +31,25 @@ function summarise(
     : null;
 }
 
+interface FailedRunsLinkProps {
+  server: Server;
+  /** For a card that already says why nothing can be read. */
+  onlyIfRead: boolean;
+}
+
 /** A row that opens the server's failed runs. It is absent while none is known of. */
-export function FailedRunsLink({ server }: { server: Server }): ReactNode {
+export function FailedRunsLink({ server, onlyIfRead }: FailedRunsLinkProps): ReactNode {
   const runtime = useRuntime();
   useEffect(() => countFirst(runtime, server.id), [runtime, server.id]);
-  const summary = summarise(useCountReading(server));
-  if (!summary) return null;
+  const reading = useCountReading(server);
+  const summary = summarise(reading);
+  if (!summary || (onlyIfRead && reading.state !== 'read')) return null;
   return (
     <Row
       {...summary}
       testID="failed-runs-link"
       icon={ZapOff}
-      onPress={() => router.push(routes.failedRuns(server.id, {}))}
+      onPress={() => router.navigate(routes.failedRuns(server.id, {}))}
     />
   );
 }

@@ -9,6 +9,7 @@ import {
 } from '@midwatch/core';
 import type { RunScope, ServerRunList } from '@midwatch/state';
 import {
+  dotted,
   GroupSlice,
   SectionTitle,
   useContentPadding,
@@ -88,7 +89,10 @@ export function FailedRunsView({
       <View paddingBottom={10}>
         <CauseCard
           group={item.group}
-          serverName={inFleet ? server.name : undefined}
+          source={dotted(
+            inFleet && server.name,
+            scope.of !== 'function' && item.group.list.fn.name,
+          )}
           now={now}
           onPress={open}
         />

@@ -1,8 +1,8 @@
 import { Cell, SearchField, Text, TOUCH_TARGET } from '@midwatch/ui';
 import type { ReactNode } from 'react';
+import { formatAmount } from '../../common';
 import type { LogSearch } from '../hooks/useLogSearch';
 import { t } from '../strings';
-import { formatAmount } from '../words';
 import { Steps } from './Steps';
 
 /** It becomes a regular expression, whose size engines limit. */

@@ -1,12 +1,11 @@
 import type { ListedFunction } from '@midwatch/state';
-import { Badge, Row, Text, View } from '@midwatch/ui';
+import { Badge, dotted, Row, Text, View } from '@midwatch/ui';
 import { router } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import type { ReactNode } from 'react';
 import { formatTotal, routes, useRouteServer } from '../../common';
 import { t } from '../strings';
-import { dotted } from '../words';
 
 export function FunctionRow(listed: ListedFunction): ReactNode {
   const server = useRouteServer();
@@ -17,7 +16,7 @@ export function FunctionRow(listed: ListedFunction): ReactNode {
       title={fn.name}
       subtitle={dotted(fn.runtime, !fn.enabled && t('disabled'), !fn.logging && t('unlogged'))}
       lines={2}
-      onPress={() => router.push(routes.failedRuns(server.id, { functionId: fn.id }))}
+      onPress={() => router.navigate(routes.failedRuns(server.id, { functionId: fn.id }))}
     >
       <RecentTrouble {...listed} />
     </Row>

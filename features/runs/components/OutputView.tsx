@@ -1,5 +1,6 @@
 import { lineHolding, type Run, type RunOutput } from '@midwatch/core';
 import {
+  ActionRow,
   Cell,
   Group,
   GroupSlice,
@@ -74,10 +75,8 @@ export function OutputView({ run, output, header }: OutputViewProps): ReactNode 
         );
       case 'unfold':
         return (
-          <Row
+          <ActionRow
             title={t('showAllErrors', { count: output.errors.length })}
-            titleColor="accent"
-            chevron={false}
             onPress={() => setUnfolded(true)}
           />
         );

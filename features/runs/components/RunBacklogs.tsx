@@ -1,12 +1,12 @@
 import { sumTotals } from '@midwatch/core';
 import type { ServerRunList } from '@midwatch/state';
-import { Group, Row } from '@midwatch/ui';
+import { dotted, Group, Row } from '@midwatch/ui';
 import { router } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { routes } from '../../common';
 import { t } from '../strings';
-import { amountValues, dotted } from '../words';
+import { amountValues } from '../words';
 
 /** The way to unfinished runs that are too many to list among the failed ones. */
 export function RunBacklogs({
@@ -27,7 +27,7 @@ export function RunBacklogs({
           iconColor="degraded"
           title={t('backlog', amountValues(sumTotals([list.backlog])))}
           subtitle={dotted(inFleet && server.name, list.fn.name)}
-          onPress={() => router.push(routes.waitingRuns(server.id))}
+          onPress={() => router.navigate(routes.waitingRuns(server.id))}
         />
       ))}
     </Group>

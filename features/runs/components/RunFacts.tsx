@@ -8,6 +8,7 @@ import {
 } from '@midwatch/core';
 import {
   Badge,
+  dotted,
   Figures,
   formatAgo,
   type Glyph,
@@ -24,7 +25,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useRouteServer } from '../../common';
 import { t } from '../strings';
-import { describeRequest, dotted, formatRunDuration, formatRunTime } from '../words';
+import { describeRequest, formatRunDuration, formatRunTime } from '../words';
 
 const LOOKS: Record<ExecutionStatus, { icon: Glyph; tone: Tone }> = {
   failed: { icon: CircleX, tone: 'down' },
@@ -50,9 +51,8 @@ export function RunFacts({ run, fn }: RunFactsProps): ReactNode {
       <ScreenTitle
         title={fn?.name ?? run.functionId}
         subtitle={dotted(server.name, formatRunTime(createdAt, now), formatAgo(createdAt, now))}
-      >
-        <Badge label={t(`status_${run.status}`)} {...LOOKS[run.status]} />
-      </ScreenTitle>
+        badge={<Badge label={t(`status_${run.status}`)} {...LOOKS[run.status]} />}
+      />
       <Figures
         figures={[
           httpCode === null

@@ -4,9 +4,8 @@ import { Button, EmptyState, Footnote, Spinner } from '@midwatch/ui';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactNode } from 'react';
-import { FailureNotice, QueryPlaceholder } from '../../common';
+import { FailureNotice, formatAmount, QueryPlaceholder } from '../../common';
 import { t } from '../strings';
-import { formatAmount } from '../words';
 import { GapNotes } from './GapNotes';
 
 export interface RenewableRunLists extends RunLists {

@@ -1,7 +1,7 @@
 import type { Run } from '@midwatch/core';
-import { formatAgo, Row } from '@midwatch/ui';
+import { dotted, formatAgo, Row } from '@midwatch/ui';
 import type { ReactNode } from 'react';
-import { describeOutcome, dotted } from '../words';
+import { describeOutcome } from '../words';
 
 interface RunRowProps {
   run: Run;

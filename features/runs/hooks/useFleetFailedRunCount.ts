@@ -1,6 +1,6 @@
 import { totalRuns } from '@midwatch/core';
 import { useCountReadings } from '@midwatch/state';
-import { formatAmount } from '../words';
+import { formatAmount } from '../../common';
 import { useOpenServers } from './useOpenServers';
 
 /** The fleet's failed runs as a pill's detail, such as "19" or "5,000+". Undefined if none is known. */

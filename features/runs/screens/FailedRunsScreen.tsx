@@ -1,12 +1,10 @@
 import { refreshRuns, type RunScope, useRuntime, useServerRunLists } from '@midwatch/state';
-import { Screen, ScreenTitle } from '@midwatch/ui';
+import { dotted, Screen, ScreenTitle } from '@midwatch/ui';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useRouteParam, useRouteServer } from '../../common';
+import { RefreshButton, useRouteParam, useRouteServer } from '../../common';
 import { FailedRunsView } from '../components/FailedRunsView';
-import { RefreshButton } from '../components/RefreshButton';
 import { t } from '../strings';
-import { dotted } from '../words';
 
 /** The failed runs of a server, or of the one function that the route names. */
 export function FailedRunsScreen(): ReactNode {
@@ -27,7 +25,7 @@ export function FailedRunsScreen(): ReactNode {
             title={fn?.name ?? t('failedRuns')}
             subtitle={fn && dotted(t('failedRuns'), fn.runtime, !fn.logging && t('unlogged'))}
           >
-            <RefreshButton query={runs} />
+            <RefreshButton busy={runs.isFetching} onPress={runs.refetch} />
           </ScreenTitle>
         }
       />

@@ -2,9 +2,14 @@ import { useFunctions } from '@midwatch/state';
 import { EmptyState, PagedList, Screen, ScreenTitle } from '@midwatch/ui';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
-import { FailureNotice, QueryPlaceholder, StaleNotice, useRouteServer } from '../../common';
+import {
+  FailureNotice,
+  QueryPlaceholder,
+  RefreshButton,
+  StaleNotice,
+  useRouteServer,
+} from '../../common';
 import { FunctionRow } from '../components/FunctionRow';
-import { RefreshButton } from '../components/RefreshButton';
 import { t } from '../strings';
 
 export function FunctionsScreen(): ReactNode {
@@ -26,7 +31,7 @@ export function FunctionsScreen(): ReactNode {
               title={t('functions')}
               subtitle={items?.length ? t('functionsSubtitle', { count: items.length }) : undefined}
             >
-              <RefreshButton query={functions} />
+              <RefreshButton busy={functions.isFetching} onPress={functions.refetch} />
             </ScreenTitle>
             {items &&
               (error && !worst ? (

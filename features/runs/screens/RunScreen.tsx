@@ -1,8 +1,8 @@
-import { BackButton, Button, copyText, NavBar, Screen, ScreenFooter } from '@midwatch/ui';
+import { BackButton, Button, copyText, dotted, NavBar, Screen, ScreenFooter } from '@midwatch/ui';
 import { Stack } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { goBack, QueryPlaceholder, useRouteServer } from '../../common';
+import { formatAmount, goBack, QueryPlaceholder, useRouteServer } from '../../common';
 import { OutputView } from '../components/OutputView';
 import { RunFacts } from '../components/RunFacts';
 import { Steps } from '../components/Steps';
@@ -10,7 +10,6 @@ import { useSteppedRun } from '../hooks/useSteppedRun';
 import { reportOf } from '../reportOf';
 import { useRunLink } from '../runLink';
 import { t } from '../strings';
-import { dotted, formatAmount } from '../words';
 
 /** Execution Detail. */
 export function RunScreen(): ReactNode {

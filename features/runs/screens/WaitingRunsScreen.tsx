@@ -17,13 +17,11 @@ import {
 } from '@midwatch/ui';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
-import { StaleNotice, useRouteServer } from '../../common';
-import { RefreshButton } from '../components/RefreshButton';
+import { formatAmount, RefreshButton, StaleNotice, useRouteServer } from '../../common';
 import { RunListsEnd } from '../components/RunListsEnd';
 import { RunRow } from '../components/RunRow';
 import { openRun } from '../runLink';
 import { t } from '../strings';
-import { formatAmount } from '../words';
 
 const scope: RunScope = { of: 'waiting' };
 
@@ -57,7 +55,7 @@ export function WaitingRunsScreen(): ReactNode {
         header={
           <>
             <ScreenTitle title={t('waitingRuns')} subtitle={t('waitingSubtitle')}>
-              <RefreshButton query={runs} />
+              <RefreshButton busy={runs.isFetching} onPress={runs.refetch} />
             </ScreenTitle>
             {runs.lists && <StaleNotice query={runs} />}
             {items.length > 0 && waiting.state === 'read' && waiting.oldestAt !== null && (

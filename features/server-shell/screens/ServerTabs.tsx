@@ -18,6 +18,8 @@ export function ServerTabs(): ReactNode {
         tabBarHideOnKeyboard: true,
         tabBarActiveTintColor: palette.accent,
         tabBarInactiveTintColor: palette.secondary,
+        // Five labels fill a phone's width as they are. iOS enlarges one that is held.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: {
           fontFamily: FONT_FAMILIES.regular,

@@ -79,6 +79,7 @@ function FormField({ name, next, error, ...props }: FormFieldProps): ReactNode {
       onChangeText={onChange}
       error={error ?? (problem && problemText(problem))}
       enterKeyHint={next ? 'next' : 'done'}
+      submitBehavior={next ? 'submit' : 'blurAndSubmit'}
       onSubmitEditing={() => next && setFocus(next)}
       {...props}
     />

@@ -1,5 +1,5 @@
 import { useServers } from '@midwatch/state';
-import { Row, Section } from '@midwatch/ui';
+import { ActionRow, Row, Section } from '@midwatch/ui';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -20,12 +20,9 @@ export function SavedServers(): ReactNode {
           onPress={() => router.navigate(routes.editServer(id))}
         />
       ))}
-      <Row
+      <ActionRow
         title={t('addServer')}
-        titleColor="accent"
         icon={Plus}
-        iconColor="accent"
-        chevron={false}
         onPress={() => router.navigate(routes.addServer)}
       />
     </Section>

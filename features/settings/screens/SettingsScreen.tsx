@@ -15,8 +15,8 @@ export function SettingsScreen(): ReactNode {
       <ScrollBody>
         <ScreenTitle title={t('title')} />
         <LockSettings />
-        <SavedServers />
         <ProSettings />
+        <SavedServers />
         <AdPrivacySettings />
         <About />
       </ScrollBody>

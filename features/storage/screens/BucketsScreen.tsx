@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Folder from 'lucide-react-native/icons/folder';
 import type { ReactNode } from 'react';
-import { ListTitle, routes, ServerList, usePages, useRouteServer } from '../../common';
+import { routes, ServerList, usePages, useRouteServer } from '../../common';
 import { t } from '../strings';
 
 export function BucketsScreen(): ReactNode {
@@ -14,14 +14,9 @@ export function BucketsScreen(): ReactNode {
   );
   return (
     <ServerList
+      title={t('title')}
       pages={pages}
-      header={
-        <ListTitle
-          title={t('title')}
-          pages={pages}
-          describeTotal={(total) => t('bucketCount', total)}
-        />
-      }
+      describeTotal={(total) => t('bucketCount', total)}
       renderRow={({ id, name, enabled }) => (
         <Row
           icon={Folder}

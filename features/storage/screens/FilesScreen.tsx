@@ -2,7 +2,7 @@ import { serverKey } from '@midwatch/state';
 import { EmptyState, formatBytes, formatClock, formatDate, Row, Text } from '@midwatch/ui';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
-import { ListTitle, ServerList, usePages, useRouteParam, useRouteServer } from '../../common';
+import { ServerList, usePages, useRouteParam, useRouteServer } from '../../common';
 import { t } from '../strings';
 
 export function FilesScreen(): ReactNode {
@@ -14,10 +14,9 @@ export function FilesScreen(): ReactNode {
   );
   return (
     <ServerList
+      title={title}
       pages={pages}
-      header={
-        <ListTitle title={title} pages={pages} describeTotal={(total) => t('fileCount', total)} />
-      }
+      describeTotal={(total) => t('fileCount', total)}
       renderRow={({ name, mimeType, createdAt, sizeBytes }) => (
         <Row
           testID="file-row"

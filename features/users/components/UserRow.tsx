@@ -1,5 +1,5 @@
 import type { User } from '@midwatch/core';
-import { Badge, Cell, formatDate, Text, View } from '@midwatch/ui';
+import { Badge, Badged, Cell, formatDate, Text, View } from '@midwatch/ui';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -7,23 +7,18 @@ import { t } from '../strings';
 
 export function UserRow({ user }: { user: User }): ReactNode {
   const contact = user.email || user.phone;
+  const status = user.blocked ? (
+    <Badge label={t('blocked')} tone="down" icon={Ban} />
+  ) : (
+    <Badge label={t('active')} tone="healthy" icon={CircleCheck} />
+  );
   return (
     <Cell testID="user-row" gap={2}>
-      <View flexDirection="row" alignItems="center" gap="sm">
-        <Text
-          fontFamily="semibold"
-          color={user.name ? 'text' : 'secondary'}
-          flex={1}
-          numberOfLines={2}
-        >
+      <Badged badge={status}>
+        <Text fontFamily="semibold" color={user.name ? 'text' : 'secondary'}>
           {user.name || t('unnamed')}
         </Text>
-        {user.blocked ? (
-          <Badge label={t('blocked')} tone="down" icon={Ban} />
-        ) : (
-          <Badge label={t('active')} tone="healthy" icon={CircleCheck} />
-        )}
-      </View>
+      </Badged>
       {contact ? (
         <Text fontSize={14} userSelect="text">
           {contact}

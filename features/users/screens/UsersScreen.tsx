@@ -4,7 +4,7 @@ import { EmptyState, Group, SearchField } from '@midwatch/ui';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
-import { ListTitle, ServerList, usePages, useRouteServer } from '../../common';
+import { ServerList, usePages, useRouteServer } from '../../common';
 import { UserRow } from '../components/UserRow';
 import { t } from '../strings';
 import { useSettled } from '../useSettled';
@@ -21,23 +21,18 @@ export function UsersScreen(): ReactNode {
   );
   return (
     <ServerList
+      title={t('title')}
       pages={pages}
+      describeTotal={(total) => t('userCount', total)}
       header={
-        <>
-          <ListTitle
-            title={t('title')}
-            pages={pages}
-            describeTotal={(total) => t('userCount', total)}
+        <Group>
+          <SearchField
+            label={t('search')}
+            value={typed}
+            maxLength={MAX_SEARCH_LENGTH}
+            onChangeText={setTyped}
           />
-          <Group>
-            <SearchField
-              label={t('search')}
-              value={typed}
-              maxLength={MAX_SEARCH_LENGTH}
-              onChangeText={setTyped}
-            />
-          </Group>
-        </>
+        </Group>
       }
       renderRow={(user) => <UserRow user={user} />}
       empty={
