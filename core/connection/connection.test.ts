@@ -136,6 +136,16 @@ describe('the server form', () => {
     );
   });
 
+  test('finds the one whole key in a line of code or a sentence', () => {
+    for (const line of [`.setKey('${KEY}')`, `API key: ${KEY}.`, `APPWRITE_KEY=${KEY} # live`])
+      expect(parse({ key: line }).data?.key).toBe(KEY);
+    expect(firstProblem({ key: `old ${KEY}, new ${KEY}` })).toBe('key: keyInvalid');
+  });
+
+  test('takes no scheme for a host when an address is pasted after a typed one', () => {
+    expect(parse({ endpoint: `https://${API}` }).data.endpoint).toBe(API);
+  });
+
   test('joins a key that was wrapped over lines, and keeps trailing padding', () => {
     expect(parse({ key: `${KEY.slice(0, 80)}\n${KEY.slice(80)}` }).data.key).toBe(KEY);
     expect(parse({ key: 'abcd==' }).data.key).toBe('abcd==');

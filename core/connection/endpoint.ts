@@ -17,12 +17,14 @@ export type EndpointReading =
 
 const CLOUD_HOST = 'cloud.appwrite.io';
 const HOST = /^(?:[\w-]+(?:\.[\w-]+)*|\[[\da-f:]+\])$/;
+/** Typed, before a whole address was pasted after it. */
+const SPARE_SCHEME = /^https?:\/\/(?=https?:\/\/)/i;
 const LOOPBACK = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/;
 
 /** Reads an address as people type or paste it. */
 export function readEndpoint(typed: string, allowLoopbackHttp: boolean): EndpointReading {
   if (typed.length > ENDPOINT_MAX_LENGTH) return { kind: 'endpointTooLong' };
-  const text = cleanPasted(typed);
+  const text = cleanPasted(typed).replace(SPARE_SCHEME, '');
   if (text === '') return { kind: 'endpointEmpty' };
   if (looksLikeKey(text)) return { kind: 'keyMisplaced' };
 

@@ -5,6 +5,7 @@ import { cleanPasted, looksLikeKey } from './pasted';
 
 const NAME_MAX_LENGTH = 40;
 const KEY_MAX_LENGTH = 8000;
+const WHOLE_KEY = /\b(?:standard_)?[\da-f]{256}\b/g;
 
 /** The form's error messages are these codes; the screen has their words. */
 export type FormProblem =
@@ -44,7 +45,9 @@ function cleanKey(typed: string): string {
   const key = cleanPasted(typed);
   // A terminal or an e-mail wraps a long key over several lines.
   const joined = key.replace(/\s+/g, '');
-  return /^(?:standard_)?[\da-f]{64,}$/.test(joined) ? joined : key;
+  if (/^(?:standard_)?[\da-f]{64,}$/.test(joined)) return joined;
+  const [whole, rival] = key.match(WHOLE_KEY) ?? [];
+  return whole && !rival ? whole : key;
 }
 
 const key = z

@@ -57,7 +57,7 @@ describe('what people type', () => {
   it.each([
     ['string', 'empty', ['', '  ', '\u200b']],
     ['string', 'tooLong', ['x'.repeat(MAX_FILTER_TEXT + 1)]],
-    ['integer', 'ambiguousSeparator', ['1.000']],
+    ['integer', 'ambiguousSeparator', ['1.000', '1000,000', '1,00', '1,0000']],
     ['float', 'ambiguousSeparator', ['1,000', '-12,500']],
     ['integer', 'notWhole', ['5.5', '1,5', '1e-1', '9007199254740992.5']],
     ['integer', 'notNumber', ['abc', '-', '1,2,3', '0x10', '10²', '4 2', '1,000,5']],

@@ -27,6 +27,8 @@ export function readInteger(text: string): Reading<number | bigint> {
     return Number.isInteger(rounded) ? { value: rounded } : { problem: 'notWhole' };
   }
   if (/[1-9]/.test(figure.fraction)) return { problem: 'notWhole' };
+  // In "1000,000" the comma is as likely a misplaced mark of thousands as a decimal one.
+  if (figure.fraction && /^\D*\d+,\d+$/.test(plain)) return { problem: 'ambiguousSeparator' };
   if (Number.isSafeInteger(rounded)) return { value: rounded };
   const value = BigInt(figure.whole);
   return value >= -INT64_LIMIT && value < INT64_LIMIT ? { value } : { problem: 'outOfRange' };
