@@ -1,15 +1,7 @@
-import { MINUTE, SECOND } from '../model';
+import { type Clocks, timeBetween } from '../lock';
+import { MINUTE } from '../model';
 
 export const WRITE_SESSION_MS = 10 * MINUTE;
-
-/** A phone that syncs its clock steps it back by less than this. */
-const CLOCK_SLACK_MS = 2 * SECOND;
-
-/** Anyone can set the wall clock, and the steady one may stop while the phone sleeps. */
-export interface Clocks {
-  wall: number;
-  steady: number;
-}
 
 export interface WriteSession {
   serverId: string;
@@ -17,17 +9,15 @@ export interface WriteSession {
   checkedAt: Clocks;
 }
 
-/** Counts down by whichever clock moved further. Null once the session is over. */
+/** Null once the session is over. */
 export function advanceSession(session: WriteSession, now: Clocks): WriteSession | null {
-  const wallMs = now.wall - session.checkedAt.wall;
-  const leftMs = session.leftMs - Math.max(wallMs, now.steady - session.checkedAt.steady);
-  // With the clock set back, nothing tells how long the phone slept.
-  return leftMs > 0 && wallMs > -CLOCK_SLACK_MS ? { ...session, leftMs, checkedAt: now } : null;
+  const leftMs = session.leftMs - timeBetween(session.checkedAt, now);
+  return leftMs > 0 ? { ...session, leftMs, checkedAt: now } : null;
 }
 
 export type WriteBlock = 'off' | 'locked' | 'offline' | 'silent';
 
-export interface WriteConditions {
+interface WriteConditions {
   session: WriteSession | null;
   activeServerId: string | null;
   tierAllows: boolean;

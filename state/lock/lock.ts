@@ -1,10 +1,17 @@
-import { type Absence, locksOnReturn, type Moment } from '@midwatch/core';
+import { type Absence, locksOnReturn } from '@midwatch/core';
 import { createStore, useStore } from 'zustand';
-import { perRuntime, presenceOf, type Runtime, updatePresence, useRuntime } from '../runtime';
+import {
+  perRuntime,
+  presenceOf,
+  readClocks,
+  type Runtime,
+  updatePresence,
+  useRuntime,
+} from '../runtime';
 import { settingsOf } from '../settings';
 import type { AuthOutcome } from './DeviceAuth';
 
-export interface Lock {
+interface Lock {
   /** `covered` is the background, where it is not yet known whether the return will lock. */
   phase: 'open' | 'covered' | 'locked';
   absence: Absence | null;
@@ -14,8 +21,6 @@ export interface Lock {
   /** Auto-lock went off for want of a passcode, and the user has yet to dismiss the notice. */
   lacksPasscode: boolean;
 }
-
-const now = (): Moment => ({ wall: Date.now(), steady: performance.now() });
 
 export const lockOf = perRuntime((runtime) =>
   createStore<Lock>(() => ({
@@ -51,7 +56,7 @@ function leave(runtime: Runtime, duringPrompt: boolean): void {
   const lock = lockOf(runtime);
   if (!duringPrompt) lock.setState({ refused: false });
   if (lock.getState().phase === 'open' && settingsOf(runtime).getState().autoLock) {
-    lock.setState({ phase: 'covered', absence: { since: now(), duringPrompt } });
+    lock.setState({ phase: 'covered', absence: { since: readClocks(), duringPrompt } });
   }
 }
 
@@ -59,27 +64,23 @@ function comeBack(runtime: Runtime): void {
   const lock = lockOf(runtime);
   const { absence } = lock.getState();
   if (!absence) return;
-  const locks = locksOnReturn(absence, now(), settingsOf(runtime).getState().idleTimeoutMin);
+  const locks = locksOnReturn(absence, readClocks(), settingsOf(runtime).getState().idleTimeoutMin);
   lock.setState({ phase: locks ? 'locked' : 'open', absence: null });
-}
-
-export function unlock(runtime: Runtime, prompt: string): Promise<void> {
-  return askOwner(runtime, prompt, { autoLock: true });
-}
-
-/** Nothing changes unless the device's owner agrees. */
-export function setAutoLock(runtime: Runtime, autoLock: boolean, prompt: string): Promise<void> {
-  return askOwner(runtime, prompt, { autoLock });
 }
 
 export function dismissPasscodeNotice(runtime: Runtime): void {
   lockOf(runtime).setState({ lacksPasscode: false });
 }
 
-async function askOwner(
+export function unlock(runtime: Runtime, prompt: string): Promise<void> {
+  return setAutoLock(runtime, true, prompt);
+}
+
+/** Nothing changes unless the device's owner agrees, which also opens the app. */
+export async function setAutoLock(
   runtime: Runtime,
+  autoLock: boolean,
   prompt: string,
-  wanted: { autoLock: boolean },
 ): Promise<void> {
   const lock = lockOf(runtime);
   if (lock.getState().prompting) return;
@@ -90,7 +91,7 @@ async function askOwner(
   if (outcome === 'refused') return lock.setState({ prompting: false, refused: true });
 
   const lacksPasscode = outcome === 'noPasscode';
-  settingsOf(runtime).setState({ autoLock: wanted.autoLock && !lacksPasscode });
+  settingsOf(runtime).setState({ autoLock: autoLock && !lacksPasscode });
   lock.setState({ phase: 'open', absence: null, prompting: false, refused: false, lacksPasscode });
   // The answer can arrive before the app is back in front, and the app may then stay away.
   if (!presenceOf(runtime).getState().foreground) leave(runtime, true);

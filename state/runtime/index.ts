@@ -1,3 +1,4 @@
+export * from './clocks';
 export * from './presence';
 export * from './runtime';
 export * from './RuntimeProvider';

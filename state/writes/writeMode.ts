@@ -1,12 +1,6 @@
-import {
-  advanceSession,
-  type Clocks,
-  SECOND,
-  WRITE_SESSION_MS,
-  type WriteSession,
-} from '@midwatch/core';
+import { advanceSession, SECOND, WRITE_SESSION_MS, type WriteSession } from '@midwatch/core';
 import { createStore, useStore } from 'zustand';
-import { perRuntime, presenceOf, type Runtime, useRuntime } from '../runtime';
+import { perRuntime, presenceOf, readClocks, type Runtime, useRuntime } from '../runtime';
 import { findServer, serversOf } from '../servers';
 import { settingsOf } from '../settings';
 import { allowanceOf } from '../tier';
@@ -18,10 +12,6 @@ interface WriteMode {
 
 /** In memory only, so every launch starts with write mode off. */
 const writeModeOf = perRuntime(() => createStore<WriteMode | null>(() => null));
-
-function readClocks(): Clocks {
-  return { wall: Date.now(), steady: performance.now() };
-}
 
 export function turnWriteModeOff(runtime: Runtime): void {
   writeModeOf(runtime).getState()?.stopWatching();
