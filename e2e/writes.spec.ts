@@ -115,6 +115,24 @@ test('the delete sheet names its target, and Undo brings it back', async ({ page
   expect(writes().map(({ method }) => method)).toEqual(['DELETE', 'POST']);
 });
 
+test('Cancel stops a delete that a slow server has kept from leaving', async ({ page, serve }) => {
+  const { standIn, writes } = shop();
+  await openApp(page, { servers: [await serve(standIn)], tier: 'pro', path: DOCUMENT });
+  await turnOn(page);
+  await button(page, 'Delete').click();
+  const sheet = page.getByTestId('delete-sheet');
+  await expect(sheet).toContainText('Document ID');
+
+  const held = [];
+  await page.route('**/rows/i1', (route) => held.push(route), { times: 1 });
+  await button(page, 'Delete').click();
+  await button(page, 'Cancel').click();
+  await expect(sheet).toHaveCount(0);
+  await held[0].continue();
+  await expect(shown(page, /Nothing was written|Document deleted/)).toBeVisible();
+  expect(writes()).toEqual([]);
+});
+
 test('an edit names its mistakes, and asks before it overwrites', async ({ page, serve }) => {
   const { standIn, stored, writes } = shop();
   await openApp(page, { servers: [await serve(standIn)], tier: 'pro', path: DOCUMENT });

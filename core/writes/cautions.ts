@@ -1,8 +1,9 @@
-import type { Collection, Field, JsonObject, JsonValue, Relation } from '../model';
-import { fieldNamed, isOperator, itemsOf, ownsRelated, withFloatRounded } from './values';
+import type { Collection, Field, JsonObject, JsonValue } from '../model';
+import { addedIds } from './links';
+import { fieldNamed, isOperator, itemsOf, withFloatRounded } from './values';
 
 /** How a server stores something other than what it was sent. */
-export type Alteration =
+type Alteration =
   | 'nullBecomesDefault'
   | 'nullBecomesEmptyList'
   | 'emptyBecomesNow'
@@ -10,9 +11,10 @@ export type Alteration =
   | 'floatIsRounded';
 
 /** Why writing an old value back would not restore it. */
-export type UndoObstacle = 'defaultReplacesNull' | 'requiredRefusesNull' | 'oldValueIsOperator';
+type UndoObstacle = 'defaultReplacesNull' | 'requiredRefusesNull' | 'oldValueIsOperator';
 
-export type Caution = Alteration | UndoObstacle | 'unknownIdIsDropped' | 'takenFromOwner';
+type Caution =
+  Alteration | UndoObstacle | 'filledByAnyEdit' | 'unknownIdIsDropped' | 'takenFromOwner';
 
 export interface FieldEdit {
   key: string;
@@ -43,13 +45,6 @@ export function undoObstacleOf(field: Field, oldValue: JsonValue): UndoObstacle 
   return field.defaultValue === null ? null : 'defaultReplacesNull';
 }
 
-function addedIds(before: JsonValue | undefined, after: JsonValue): string[] {
-  const linked = new Set(itemsOf(before));
-  return itemsOf(after)
-    .filter((id) => !linked.has(id))
-    .map(String);
-}
-
 function cautionsFor(field: Field, before: JsonValue, after: JsonValue): Caution[] {
   const { relation } = field;
   if (!relation) {
@@ -61,29 +56,39 @@ function cautionsFor(field: Field, before: JsonValue, after: JsonValue): Caution
   return hidesOwner ? ['unknownIdIsDropped', 'takenFromOwner'] : ['unknownIdIsDropped'];
 }
 
-/** Each changed field, old and new, with what the server would alter or undo could not restore. */
+/** An update rewrites the whole row, so it stores their defaults in the nulls that it leaves alone. */
+export function nullsFilledByEdit(
+  { fields }: Collection,
+  old: JsonObject,
+  changed: JsonObject,
+): Field[] {
+  if (Object.keys(changed).length === 0) return [];
+  return fields.filter(
+    ({ key, defaultValue }) =>
+      old[key] === null && defaultValue !== null && !Object.hasOwn(changed, key),
+  );
+}
+
+/** Each field that would change, with what the server would alter or undo could not restore. */
 export function reviewEdit(
   collection: Collection,
   old: JsonObject,
   changed: JsonObject,
 ): FieldEdit[] {
-  return Object.entries(changed).map(([key, after]) => {
+  const sent = Object.entries(changed).map(([key, after]): FieldEdit => {
     const field = fieldNamed(collection, key);
     const before = Object.hasOwn(old, key) ? old[key] : undefined;
     const cautions = field ? cautionsFor(field, before ?? null, after) : [];
     return { key, before, after, defaultValue: field?.defaultValue ?? null, cautions };
   });
-}
-
-/** The documents that an edit newly links, where each shows the one owner that it can have. */
-export function claimedLinks(
-  collection: Collection,
-  old: JsonObject,
-  changed: JsonObject,
-): { id: string; relation: Relation }[] {
-  return Object.entries(changed).flatMap(([key, after]) => {
-    const relation = fieldNamed(collection, key)?.relation;
-    if (!relation?.twoWay || !ownsRelated(relation)) return [];
-    return addedIds(old[key], after).map((id) => ({ id, relation }));
-  });
+  const filled = nullsFilledByEdit(collection, old, changed).map(
+    ({ key, defaultValue }): FieldEdit => ({
+      key,
+      before: null,
+      after: defaultValue,
+      defaultValue,
+      cautions: ['filledByAnyEdit'],
+    }),
+  );
+  return [...sent, ...filled];
 }

@@ -1,5 +1,5 @@
 import type { Collection, DocumentPath, JsonObject, StoredDocument } from '../model';
-import { type FieldEdit, reviewEdit, undoObstacleOf } from './cautions';
+import { type FieldEdit, nullsFilledByEdit, reviewEdit, undoObstacleOf } from './cautions';
 import { differingKeys, fieldNamed, fieldsToSend } from './values';
 
 export interface WriteTarget {
@@ -8,7 +8,7 @@ export interface WriteTarget {
   collection: Collection;
 }
 
-export type ChangeStatus =
+type ChangeStatus =
   /** Sent, and neither an answer nor a read has shown what came of it. */
   | 'unconfirmed'
   /** Unanswered, and not in the document when last read. A slow server may yet apply it. */
@@ -71,10 +71,22 @@ export function fieldsToRestore(change: Change, current: StoredDocument): JsonOb
   return fieldsToSend(collection, Object.fromEntries(writable), current.data);
 }
 
+/** The one-way lists to which undo would add links. A server does not show who holds those now. */
+export function keysRelinkedUnchecked(change: Change): string[] {
+  return reviewEdit(change.target.collection, change.after?.data ?? {}, replacedData(change))
+    .filter(({ cautions }) => cautions.includes('takenFromOwner'))
+    .map(({ key }) => key);
+}
+
 export function unrestoredKeys(change: Change, result: StoredDocument): string[] {
-  const keys = differingKeys(change.target.collection, replacedData(change), result.data);
+  const { target, before, edited } = change;
+  const keys = differingKeys(target.collection, replacedData(change), result.data);
+  if (edited) {
+    const filled = nullsFilledByEdit(target.collection, before.data, edited).map(({ key }) => key);
+    return [...keys, ...filled.filter((key) => result.data[key] !== null)];
+  }
   const spell = ({ permissions }: StoredDocument): string => [...permissions].sort().join();
-  return change.edited || spell(change.before) === spell(result) ? keys : [...keys, '$permissions'];
+  return spell(before) === spell(result) ? keys : [...keys, '$permissions'];
 }
 
 /** The edited fields for which the server stored something other than what it was sent. */

@@ -3,13 +3,13 @@ import { parseJson } from '../json';
 import type { Collection, Field, JsonObject, JsonValue, StoredDocument } from '../model';
 import { fieldNamed, fieldsToSend, isJsonObject, isOperator, itemsOf } from './values';
 
-export type DraftMistake =
+type DraftMistake =
   | { kind: 'syntax'; line: number; detail: string }
   | { kind: 'curlyQuote'; line: number }
   | { kind: 'notAnObject' | 'tooLarge' }
   | { kind: 'removed' | 'system' | 'operator' | 'notAnId' | 'notIds'; key: string };
 
-export type Draft =
+type Draft =
   { changed: JsonObject; mistake?: undefined } | { changed?: undefined; mistake: DraftMistake };
 
 /** The fields that the edited text changes, or the first reason why it cannot be saved. */

@@ -32,7 +32,7 @@ function changesTo(changes: Change[], target: WriteTarget): Change[] {
   return changes.filter((change) => targetName(change.target) === targetName(target));
 }
 
-export function amendChange(changes: Change[], id: string, amendment: Partial<Change>): Change[] {
+function amendChange(changes: Change[], id: string, amendment: Partial<Change>): Change[] {
   return changes.map((change) => (change.id === id ? { ...change, ...amendment } : change));
 }
 

@@ -1,6 +1,7 @@
 import type { Collection, Field, Relation, StoredDocument } from '../model';
 import { undoObstacleOf } from './cautions';
-import { itemsOf, ownsRelated } from './values';
+import { ownsRelated } from './links';
+import { itemsOf } from './values';
 
 /** What a delete takes that undo cannot bring back. */
 export type Loss =
@@ -16,11 +17,15 @@ export interface Referrer {
   relation: Relation;
 }
 
-export interface Surroundings {
+export interface CountedReferrer extends Referrer {
+  /** How many documents point here. Null for a list of links, which a server cannot filter by. */
+  count: number | null;
+}
+
+interface Surroundings {
   /** Every collection of the database. */
   collections: Collection[];
-  /** `count` is how many documents point here, or null where a server cannot be asked. */
-  referrers: (Referrer & { count: number | null })[];
+  referrers: CountedReferrer[];
   keepsCreationTime: boolean;
 }
 
@@ -52,11 +57,7 @@ function fieldLosses(field: Field, { data }: StoredDocument, collections: Collec
   return [{ kind: 'cascade', collection: related?.name ?? relation.collectionId, count }];
 }
 
-function referrerLosses({
-  collection,
-  relation,
-  count,
-}: Surroundings['referrers'][number]): Loss[] {
+function referrerLosses({ collection, relation, count }: CountedReferrer): Loss[] {
   if (count === null) return [{ kind: 'maybeUnlinked', collection: collection.name }];
   const onDelete = relation.type === 'manyToOne' ? relation.onDelete : 'setNull';
   if (count === 0 || onDelete === 'restrict') return [];

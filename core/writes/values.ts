@@ -1,5 +1,5 @@
 import { stringifyJson } from '../json';
-import type { Collection, Field, JsonObject, JsonValue, Relation, StoredDocument } from '../model';
+import type { Collection, Field, JsonObject, JsonValue, StoredDocument } from '../model';
 
 /** SQL engines give a float back with this many digits. */
 const FLOAT_DIGITS = 14;
@@ -9,11 +9,6 @@ const OPERATOR_METHOD =
 
 export function fieldNamed({ fields }: Collection, key: string): Field | undefined {
   return fields.find((field) => field.key === key);
-}
-
-/** Whether a related document can be linked to only one document on this side. */
-export function ownsRelated({ type, toMany }: Relation): boolean {
-  return toMany ? type !== 'manyToMany' : type === 'oneToOne';
 }
 
 export function isJsonObject(value: JsonValue): value is JsonObject {
@@ -26,7 +21,7 @@ export function itemsOf(value: JsonValue | undefined): JsonValue[] {
 }
 
 /** The order of related IDs means nothing, and a server does not keep it. */
-export function sameValue(field: Field | undefined, a?: JsonValue, b?: JsonValue): boolean {
+function sameValue(field: Field | undefined, a?: JsonValue, b?: JsonValue): boolean {
   if (a === undefined || b === undefined || a === b) return a === b;
   const spell = (value: JsonValue): string =>
     stringifyJson(field?.relation && Array.isArray(value) ? [...value].sort() : value);

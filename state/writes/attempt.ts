@@ -1,3 +1,4 @@
+import type { ServerReader } from '@midwatch/client';
 import {
   type Change,
   confirmWrite,
@@ -5,23 +6,19 @@ import {
   failureOf,
   isRefusedWrite,
   mayRefuseRepeat,
+  type OwnedLink,
   type Server,
+  ServerError,
   type StoredDocument,
   withdrawWrite,
   type WriteBlock,
   type WriteTarget,
 } from '@midwatch/core';
 import type { Runtime } from '../runtime';
+import { clientFor } from '../servers';
 import { latest, updateChanges } from './changes';
 import { passGate, type Write, WriteBlocked, writeThroughGate } from './gate';
-import {
-  exclusively,
-  type OwnedLink,
-  readAndSettle,
-  readTarget,
-  renewBrowsed,
-  settleChanges,
-} from './reading';
+import { exclusively, readAndSettle, readTarget, renewBrowsed, settleChanges } from './reading';
 
 export type WriteOutcome =
   /** `change` is null if the document already held the edit. */
@@ -37,18 +34,33 @@ export type WriteOutcome =
   /** Another write to the same document is under way. */
   | { kind: 'busy' };
 
-/** What every write starts with: the gate, one write to a document at a time, and a fresh read. */
+interface Attempt {
+  client: ServerReader;
+  /** Just read. Null if the document does not exist. */
+  current: StoredDocument | null;
+  send: (pending: Change, write: Write<StoredDocument | void>) => Promise<WriteOutcome>;
+}
+
+/**
+ * What every write starts with: the gate, one write to a document at a time, and a fresh read.
+ * Aborting `signal` stops a write that has not left yet, and never one that has.
+ */
 export async function attempt(
   runtime: Runtime,
   target: WriteTarget,
-  proceed: (server: Server, current: StoredDocument | null) => Promise<WriteOutcome>,
+  signal: AbortSignal | undefined,
+  proceed: (attempt: Attempt) => Promise<WriteOutcome>,
 ): Promise<WriteOutcome> {
   try {
     const server = passGate(runtime, target.serverId);
     const outcome = await exclusively(runtime, target, async () => {
       // This write may move the links by which another document's unanswered write is judged.
       await settleChanges(runtime, server).catch(() => undefined);
-      return proceed(server, await readAndSettle(runtime, server, target));
+      return proceed({
+        client: clientFor(runtime, server),
+        current: await readAndSettle(runtime, server, target),
+        send: (pending, write) => sendOnce(runtime, server, pending, write, signal),
+      });
     });
     return outcome ?? { kind: 'busy' };
   } catch (error) {
@@ -59,14 +71,16 @@ export async function attempt(
 }
 
 /** Sends a write once. `pending` is listed as the request leaves, so a lost answer loses nothing. */
-export async function sendOnce(
+async function sendOnce(
   runtime: Runtime,
   server: Server,
   pending: Change,
   write: Write<StoredDocument | void>,
+  signal?: AbortSignal,
 ): Promise<WriteOutcome> {
   let hasLeft = false;
   const onLeaving = (): void => {
+    if (signal?.aborted) throw new ServerError({ kind: 'cancelled' });
     hasLeft = true;
     updateChanges(runtime, (changes) =>
       pending.status === 'unconfirmed'

@@ -2,10 +2,10 @@ import type { ServerReader } from '@midwatch/client';
 import {
   type Collection,
   compareVersions,
+  type CountedReferrer,
   deleteLosses,
   type DocumentPath,
   type Loss,
-  type Referrer,
   referrersTo,
   type Server,
   type StoredDocument,
@@ -14,6 +14,7 @@ import {
 import type { UseQueryOptions } from '@tanstack/react-query';
 import type { Runtime } from '../runtime';
 import { clientFor, serverKey } from '../servers';
+import { countReferrers } from './links';
 import { readTarget } from './reading';
 
 export interface OpenedDocument {
@@ -23,6 +24,7 @@ export interface OpenedDocument {
 
 export interface DeletePreview extends OpenedDocument {
   databaseName: string;
+  referrers: CountedReferrer[];
   losses: Loss[];
 }
 
@@ -68,16 +70,15 @@ async function previewDelete(
     readAllCollections(client, path.databaseId),
     client.version().catch(() => null),
   ]);
-  const referrers = await Promise.all(
-    referrersTo(target.collection.id, collections).map(async (referrer) => ({
-      ...referrer,
-      count: await countLinks(client, referrer, target.path),
-    })),
+  const referrers = await countReferrers(
+    client,
+    target.path,
+    referrersTo(target.collection.id, collections),
   );
   const keepsCreationTime = version !== null && compareVersions(version, '1.8.0') >= 0;
   const surroundings = { collections, referrers, keepsCreationTime };
   const losses = deleteLosses(target.collection, document, surroundings);
-  return { target, document, databaseName: database.name, losses };
+  return { target, document, databaseName: database.name, referrers, losses };
 }
 
 async function readAllCollections(client: ServerReader, databaseId: string): Promise<Collection[]> {
@@ -89,16 +90,4 @@ async function readAllCollections(client: ServerReader, databaseId: string): Pro
     after = page.next;
   } while (after !== null);
   return collections;
-}
-
-/** Null for a list of links, which a server cannot filter by. */
-async function countLinks(
-  client: ServerReader,
-  { collection, key, relation }: Referrer,
-  { databaseId, documentId }: DocumentPath,
-): Promise<number | null> {
-  if (relation.toMany) return null;
-  const conditions = [{ field: key, operator: 'equal', value: documentId }] as const;
-  const query = { databaseId, collectionId: collection.id, conditions };
-  return (await client.listDocuments(query, { limit: 1 })).total;
 }

@@ -1,9 +1,6 @@
-import type { ServerReader } from '@midwatch/client';
 import {
-  claimedLinks,
   failureOf,
   isUnsettled,
-  type JsonObject,
   relationKeys,
   type Server,
   settleWrites,
@@ -47,31 +44,6 @@ export function readTarget(
 function nullIfGone(error: unknown): null {
   if (failureOf(error).kind === 'notFound') return null;
   throw error;
-}
-
-export interface OwnedLink {
-  id: string;
-  ownerId: string;
-  /** The related document's field that names its owner. */
-  ownerKey: string;
-}
-
-/** The first document that an edit would link and that belongs to another. */
-export async function findOwnedLink(
-  client: ServerReader,
-  { path, collection }: WriteTarget,
-  current: StoredDocument,
-  fields: JsonObject,
-): Promise<OwnedLink | null> {
-  for (const { id, relation } of claimedLinks(collection, current.data, fields)) {
-    const relatedPath = { ...path, collectionId: relation.collectionId, documentId: id };
-    const related = await client.getDocument(relatedPath).catch(nullIfGone);
-    const ownerId = related?.data[relation.twoWayKey];
-    if (typeof ownerId === 'string' && ownerId !== current.id) {
-      return { id, ownerId, ownerKey: relation.twoWayKey };
-    }
-  }
-  return null;
 }
 
 export function renewBrowsed(runtime: Runtime, server: Server): void {

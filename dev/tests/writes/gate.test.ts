@@ -34,6 +34,14 @@ test.each([
   ['ten minutes asleep', 'off', () => jest.setSystemTime(Date.now() + 10 * MINUTE)],
   ['a clock set back', 'off', () => jest.setSystemTime(Date.now() - MINUTE)],
   [
+    'sleep, with the clock then set back to just after it began',
+    'off',
+    () => {
+      jest.spyOn(performance, 'now').mockReturnValue(performance.now() + MINUTE);
+      jest.setSystemTime(Date.now() + 5 * SECOND);
+    },
+  ],
+  [
     'a lapse, even one made good',
     'off',
     ({ runtime }) => set(runtime, { isPro: false }, { isPro: true }),
@@ -62,7 +70,7 @@ test.each([
 ])('nothing is written after %s', async (_event, block, happen) => {
   const operator = await createOperator(SHOP);
   await operator.edit('pages/p1', { n: 2 });
-  const opened = await operator.open('pages/p1');
+  const opened = await operator.preview('pages/p1');
   await happen(operator);
 
   expect(await operator.save(opened, { n: 3 })).toEqual({ kind: 'blocked', block });
@@ -91,11 +99,11 @@ test('the gate is checked after the key has been fetched, as the request leaves'
 test('a relaunch starts with write mode off and no changes', async () => {
   const operator = await createOperator(SHOP);
   await operator.edit('pages/p1', { n: 2 });
-  const { target, document } = await operator.open('pages/p1');
+  const preview = await operator.preview('pages/p1');
 
   const relaunched = createTestRuntime(operator.runtime.services);
   await renewHealth(relaunched, operator.server);
-  expect(await deleteDocument(relaunched, target, document)).toEqual({
+  expect(await deleteDocument(relaunched, preview)).toEqual({
     kind: 'blocked',
     block: 'off',
   });

@@ -60,14 +60,10 @@ export async function createOperator(documents, { version = '1.9.6', ...services
 
   function save({ target, document }, fields) {
     const text = stringifyJson({ ...document.data, ...fields }, 2);
-    return saveEdit(
-      runtime,
-      target,
-      document,
-      readDraft(text, document, target.collection).changed,
-    );
+    const { changed } = readDraft(text, document, target.collection);
+    return saveEdit(runtime, { target, document }, changed);
   }
-  const confirmDelete = ({ target, document }) => deleteDocument(runtime, target, document);
+  const confirmDelete = (shown) => deleteDocument(runtime, shown);
 
   return {
     runtime,

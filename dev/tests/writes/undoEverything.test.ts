@@ -114,7 +114,7 @@ async function perform(operator, { document, edit, trouble }) {
   if (edit) {
     await despite(operator, trouble, () => operator.save(opened, edit));
     return reviewEdit(opened.target.collection, data, edit)
-      .filter(({ cautions }) => cautions.includes('defaultReplacesNull'))
+      .filter(({ cautions }) => /defaultReplacesNull|filledByAnyEdit/.test(cautions.join()))
       .map(({ key }) => `${document}.${key}`);
   }
 

@@ -1,4 +1,10 @@
-import { type Change, replacedData, storedEdits, stringifyJson } from '@midwatch/core';
+import {
+  type Change,
+  keysRelinkedUnchecked,
+  replacedData,
+  storedEdits,
+  stringifyJson,
+} from '@midwatch/core';
 import { Badge, Cell, copyText, formatClockSeconds, Group, Row, Text } from '@midwatch/ui';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -14,9 +20,18 @@ interface ChangeCardProps {
   children: ReactNode;
 }
 
+/** What undo left different or, before it, what it may take from another document. */
+function warningFor(change: Change): string | null {
+  const { status, unrestored } = change;
+  if (unrestored.length > 0) return t('unrestored', { keys: unrestored.join(', ') });
+  const relinked = status === 'applied' ? keysRelinkedUnchecked(change) : [];
+  return relinked.length > 0 ? t('undoTakesLinks', { keys: relinked.join(', ') }) : null;
+}
+
 export function ChangeCard({ change, undoFailed, children }: ChangeCardProps): ReactNode {
   const { target, edited, before, unrestored } = change;
   const status = unrestored.length > 0 ? 'undoneInPart' : change.status;
+  const warning = warningFor(change);
   return (
     <Group>
       <Row
@@ -38,10 +53,10 @@ export function ChangeCard({ change, undoFailed, children }: ChangeCardProps): R
         )}
       </Row>
       {edited ? <FieldEditRows edits={storedEdits(change)} /> : <FieldPreview data={before.data} />}
-      {unrestored.length > 0 && (
+      {warning && (
         <Cell>
           <Text variant="label" color="degraded">
-            {t('unrestored', { keys: unrestored.join(', ') })}
+            {warning}
           </Text>
         </Cell>
       )}

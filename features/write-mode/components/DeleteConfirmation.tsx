@@ -27,13 +27,14 @@ export function DeleteConfirmation({
   const write = useWrite(server.id);
   if (!query.isSuccess || query.fetchStatus !== 'idle') return <QueryPlaceholder query={query} />;
 
-  const { target, document, losses } = query.data;
+  const preview = query.data;
+  const { losses } = preview;
   const lossLines = losses.map((loss) =>
     lossWords(loss.kind, 'count' in loss ? { ...loss, total: formatTotal(loss.count) } : loss),
   );
 
   async function confirm(): Promise<void> {
-    const { kind } = await write.follow(deleteDocument(runtime, target, document));
+    const { kind } = await write.run((signal) => deleteDocument(runtime, preview, signal));
     if (kind === 'changed') void query.refetch();
     if (kind !== 'done') return;
     showToast(t('deleted'));
@@ -45,7 +46,7 @@ export function DeleteConfirmation({
       {write.outcome?.kind === 'changed' && (
         <Notice title={t('changedBeforeDelete')} detail={t('changedBeforeDeleteDetail')} />
       )}
-      <DeleteTarget server={server} preview={query.data} />
+      <DeleteTarget server={server} preview={preview} />
       {losses.length > 0 && (
         <Notice
           tone="degraded"

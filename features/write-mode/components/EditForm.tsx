@@ -63,7 +63,9 @@ export function EditForm({ target, document }: OpenedDocument): ReactNode {
     form.handleSubmit(
       async ({ json }) => {
         if (Object.keys(json).length === 0) return showToast(t('nothingChanged'), 'error');
-        const outcome = await write.follow(saveEdit(runtime, target, seen, json));
+        const outcome = await write.run((signal) =>
+          saveEdit(runtime, { target, document: seen }, json, signal),
+        );
         if (outcome.kind !== 'done') return;
         const keys = outcome.change && alteredKeys(outcome.change).join(', ');
         showToast(keys ? t('savedAltered', { keys }) : t('saved'));

@@ -20,7 +20,7 @@ export function UndoableChange({ change }: { change: Change }): ReactNode {
   const outcome = change.status === 'undone' ? null : write.outcome;
 
   async function undo(overwriting?: StoredDocument): Promise<void> {
-    const result = await write.follow(undoChange(runtime, change, overwriting));
+    const result = await write.run(() => undoChange(runtime, change, overwriting));
     if (result.kind !== 'done') return;
     if (result.change?.unrestored.length) showToast(t('restoredInPart'), 'error');
     else showToast(t('restored'));
