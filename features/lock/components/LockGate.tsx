@@ -1,11 +1,18 @@
 import { useLock, useRuntime, useSetting, watchLock } from '@midwatch/state';
 import { Screen } from '@midwatch/ui';
 import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { LockScreen } from '../screens/LockScreen';
 import { t } from '../strings';
 import { Cover } from './Cover';
 import { PasscodeNotice } from './PasscodeNotice';
+
+const SHOWN: ViewStyle = { flex: 1 };
+const HIDDEN = Platform.select<ViewStyle>({
+  // There, `display: 'none'` destroys the native views beneath it, the stack of screens among them.
+  ios: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+  default: { display: 'none' },
+});
 
 function useSwitcherCover(): void {
   const { deviceAuth } = useRuntime().services;
@@ -34,11 +41,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <Screen>
-      <View
-        collapsable={false}
-        aria-hidden={!isOpen}
-        style={{ flex: 1, display: isOpen ? 'flex' : 'none' }}
-      >
+      <View collapsable={false} aria-hidden={!isOpen} style={isOpen ? SHOWN : HIDDEN}>
         {wasOpen && children}
       </View>
       {phase === 'covered' && <Cover title={t('appName')} />}
