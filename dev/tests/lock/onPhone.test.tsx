@@ -1,28 +1,30 @@
 import { LockGate } from '@midwatch/features/lock';
 import { phoneDeviceAuth } from '@midwatch/mobile/device/deviceAuth';
-import { RuntimeProvider } from '@midwatch/state';
-import { Text, ThemeProvider } from '@midwatch/ui';
+import { RuntimeProvider, updatePresence, usePresence } from '@midwatch/state';
+import { OverlayHost, Sheet, Text, ThemeProvider } from '@midwatch/ui';
 import { act, render, screen } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
 import * as screenCapture from 'expo-screen-capture';
-import { Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createPhone } from './phone';
 
 jest.mock('expo-local-authentication', () => ({ authenticateAsync: jest.fn() }));
 jest.mock('expo-screen-capture');
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());
 
-async function launch() {
+async function launch(app = <Text>Orders</Text>) {
   const phone = createPhone({ autoLock: true, idleTimeoutMin: 0 });
   render(
     <RuntimeProvider runtime={phone.runtime}>
       <SafeAreaInsetsContext value={{ top: 0, left: 0, right: 0, bottom: 0 }}>
         <ThemeProvider>
-          <LockGate>
-            <Text>Orders</Text>
-          </LockGate>
+          <LockGate>{app}</LockGate>
         </ThemeProvider>
       </SafeAreaInsetsContext>
     </RuntimeProvider>,
@@ -39,6 +41,38 @@ test('what lies under the lock is hidden from screen readers and from the app sw
   expect(phone.deviceAuth.coverInSwitcher.mock.calls).toEqual([[true]]);
   act(phone.leave);
   expect(screen.queryByText('Orders')).toBeNull();
+});
+
+test("under the lock, Android's back button leaves the app and spares an open sheet", async () => {
+  const listeners = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  const pressBack = () => [...listeners].findLast((listener) => listener());
+  const exitApp = jest.spyOn(BackHandler, 'exitApp');
+  const closeSheet = jest.fn();
+  function RedrawnSheet() {
+    const online = usePresence((presence) => presence.online);
+    return <Sheet open title={`Online: ${online}`} onClose={() => closeSheet()} />;
+  }
+  const app = (
+    <OverlayHost>
+      <RedrawnSheet />
+    </OverlayHost>
+  );
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const phone = await launch(app);
+  await act(() => phone.answer('passed'));
+  act(phone.leave);
+  act(phone.comeBack);
+  act(() => updatePresence(phone.runtime, { online: false }));
+
+  pressBack();
+  expect([exitApp.mock.calls.length, closeSheet.mock.calls.length]).toEqual([1, 0]);
+  await act(() => phone.answer('passed'));
+  pressBack();
+  expect([exitApp.mock.calls.length, closeSheet.mock.calls.length]).toEqual([1, 1]);
 });
 
 test('a cancelled prompt comes back with the next visit, and not by itself', async () => {
