@@ -43,6 +43,8 @@ test('a document is read-only after a relaunch', async ({ page, serve }) => {
   await page.reload();
   await expect(shown(page, 'Pie')).toBeVisible();
   await expect(button(page, 'Edit').or(button(page, 'Delete'))).toHaveCount(0);
+  // Still on Pro, so it was not the tier that hid them.
+  await turnOn(page);
 });
 
 test('the toggle leads to Upgrade on the free tier', async ({ page, serve }) => {

@@ -5,7 +5,16 @@ import {
   storedEdits,
   stringifyJson,
 } from '@midwatch/core';
-import { Badge, Cell, copyText, formatClockSeconds, Group, Row, Text } from '@midwatch/ui';
+import {
+  ActionRow,
+  Badge,
+  Cell,
+  copyText,
+  formatClockSeconds,
+  Group,
+  Row,
+  Text,
+} from '@midwatch/ui';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -39,7 +48,7 @@ export function ChangeCard({ change, undoFailed, children }: ChangeCardProps): R
         titleVariant="value"
         subtitle={t('changePlace', {
           database: target.path.databaseId,
-          collection: target.collection.name,
+          collection: target.path.collectionId,
           time: formatClockSeconds(change.at),
         })}
       >
@@ -61,10 +70,8 @@ export function ChangeCard({ change, undoFailed, children }: ChangeCardProps): R
         </Cell>
       )}
       {(undoFailed || unrestored.length > 0) && (
-        <Row
+        <ActionRow
           title={t('copyOld')}
-          titleColor="accent"
-          chevron={false}
           onPress={() => copyText(stringifyJson(replacedData(change), 2))}
         />
       )}

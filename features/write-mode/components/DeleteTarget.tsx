@@ -1,6 +1,6 @@
 import type { Server } from '@midwatch/core';
 import type { DeletePreview } from '@midwatch/state';
-import { Cell, Group, Text, View } from '@midwatch/ui';
+import { Cell, Group, Text, useRoom, View } from '@midwatch/ui';
 import type { ReactNode } from 'react';
 import { t } from '../strings';
 import { FieldPreview } from './FieldPreview';
@@ -21,19 +21,25 @@ export function DeleteTarget(props: { server: Server; preview: DeletePreview }):
 
 /** Long names and IDs wrap, since a cut one could be another target's. */
 function Part({ label, name, id }: { label: string; name?: string; id?: string }): ReactNode {
+  const { cramped } = useRoom();
+  const textAlign = cramped ? 'left' : 'right';
   return (
-    <Cell flexDirection="row" alignItems="baseline" gap="md">
-      <Text>{label}</Text>
+    <Cell
+      flexDirection={cramped ? 'column' : 'row'}
+      alignItems={cramped ? 'stretch' : 'baseline'}
+      columnGap="md"
+    >
+      <Text color={cramped ? 'secondary' : 'text'}>{label}</Text>
       <View
-        flex={1}
+        flex={cramped ? undefined : 1}
         flexDirection="row"
         flexWrap="wrap"
-        justifyContent="flex-end"
+        justifyContent={cramped ? 'flex-start' : 'flex-end'}
         alignItems="baseline"
         columnGap="sm"
       >
         {name ? (
-          <Text fontFamily={id ? 'regular' : 'semibold'} textAlign="right" maxWidth="100%">
+          <Text fontFamily={id ? 'regular' : 'semibold'} textAlign={textAlign} maxWidth="100%">
             {name}
           </Text>
         ) : null}
@@ -41,7 +47,7 @@ function Part({ label, name, id }: { label: string; name?: string; id?: string }
           <Text
             variant="mono"
             color={name ? 'secondary' : 'text'}
-            textAlign="right"
+            textAlign={textAlign}
             maxWidth="100%"
           >
             {id}

@@ -17,7 +17,7 @@ export function useTurnOnPrompt(): TurnOnPrompt {
   const [open, setOpen] = useState(false);
   return {
     open: open && writeMode,
-    ask: () => (writeMode ? setOpen(true) : router.push(routes.upgrade('writeMode'))),
+    ask: () => (writeMode ? setOpen(true) : router.navigate(routes.upgrade('writeMode'))),
     close: () => setOpen(false),
   };
 }

@@ -20,8 +20,8 @@ export function WriteBanner({ server }: { server: Server }): ReactNode {
       paddingHorizontal="lg"
       backgroundColor="down"
     >
-      <View flex={1} flexDirection="row">
-        <Text variant="value" color="onSolid" flexShrink={1} numberOfLines={1}>
+      <View flex={1} flexDirection="row" alignItems="center">
+        <Text variant="value" color="onSolid" flexShrink={1} numberOfLines={2}>
           {t('banner', { name: server.name })}
         </Text>
         <Countdown />
