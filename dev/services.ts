@@ -1,10 +1,10 @@
 import { createAppwriteClients, type Fetch } from '@midwatch/client';
 import { phoneDeviceAuth } from '@midwatch/mobile/device/deviceAuth';
 import { secureVault } from '@midwatch/mobile/device/secureVault';
+import { openStorage } from '@midwatch/mobile/device/storage';
 import type { KeyVault, Services } from '@midwatch/state';
 import { fetch as networkFetch } from 'expo/fetch';
 import { Platform } from 'react-native';
-import { createMMKV } from 'react-native-mmkv';
 import { createStandInAds } from './ads';
 import { createStandInBilling } from './billing';
 import { browserDeviceAuth } from './device-auth';
@@ -26,9 +26,9 @@ const fetch: Fetch = (url, init) =>
 
 export function createDevServices(options: LaunchOptions): Services {
   const inBrowser = Platform.OS === 'web';
-  const storage = createMMKV();
+  const storage = openStorage();
   return {
-    makeClient: createAppwriteClients({ fetch, allowLoopbackHttp: true }),
+    makeClient: createAppwriteClients({ fetch, allowLoopbackHttp: true, platform: Platform.OS }),
     allowLoopbackHttp: true,
     vault: inBrowser ? browserVault : secureVault,
     storage,

@@ -3,17 +3,18 @@ import { createAppwriteClients } from '@midwatch/client';
 import { createRuntime, discardOrphanKeys } from '@midwatch/state';
 import { registerRootComponent } from 'expo';
 import { fetch } from 'expo/fetch';
-import { createMMKV } from 'react-native-mmkv';
+import { Platform } from 'react-native';
 import { phoneDeviceAuth } from './device/deviceAuth';
 import { secureVault } from './device/secureVault';
+import { openStorage } from './device/storage';
 import { Root } from './root/Root';
 
 const runtime = createRuntime({
   // expo/fetch is the one transport on a phone that can refuse a redirect.
-  makeClient: createAppwriteClients({ fetch, allowLoopbackHttp: false }),
+  makeClient: createAppwriteClients({ fetch, allowLoopbackHttp: false, platform: Platform.OS }),
   allowLoopbackHttp: false,
   vault: secureVault,
-  storage: createMMKV(),
+  storage: openStorage(),
   deviceAuth: phoneDeviceAuth,
   billing: null,
   ads: null,

@@ -20,8 +20,7 @@ export const Text = styled(BaseText, {
       value: { fontFamily: 'semibold', fontVariant: ['tabular-nums'] },
       label: { fontFamily: 'semibold', fontSize: 13, color: 'secondary' },
       caption: { fontSize: 13, color: 'secondary' },
-      // Ligatures would redraw "!=" and "->", and a log must read as it was written.
-      mono: { fontFamily: 'mono', fontSize: 13, lineHeight: 1.45, fontVariant: ['no-contextual'] },
+      mono: { fontFamily: 'mono', fontSize: 13, lineHeight: 1.45 },
     },
   } as const,
 });

@@ -59,7 +59,7 @@ export const FONT_FAMILIES = {
   regular: withFallback('Inter_400Regular', 'sans-serif'),
   semibold: withFallback('Inter_600SemiBold', 'sans-serif'),
   bold: withFallback('Inter_700Bold', 'sans-serif'),
-  mono: withFallback('JetBrainsMono_400Regular', 'monospace'),
+  mono: withFallback('IBMPlexMono_400Regular', 'monospace'),
 };
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };

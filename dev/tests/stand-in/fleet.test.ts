@@ -23,18 +23,19 @@ describe('seeding', () => {
     expect(new Set(names(await launch(size))).size).toBe(count);
   });
 
-  test('only the first launch seeds', async () => {
+  test('a fleet that is asked for fills empty storage only', async () => {
     expect(names(await launch('large', await launch('small')))).toEqual([
       'Storefront',
       'Marketing site',
     ]);
-    expect(names(await launch('small', await launch('none')))).toEqual([]);
+    expect(names(await launch('small', await launch('none')))).toHaveLength(2);
   });
 
-  test('cleared demo servers stay away', async () => {
-    const runtime = await launch('small');
+  test('the first launch seeds unasked, and cleared demo servers stay away', async () => {
+    const runtime = await launch(undefined);
+    expect(names(runtime)).toHaveLength(2);
     await clearDemoServers(runtime);
-    expect(names(await launch('small', runtime))).toEqual([]);
+    expect(names(await launch(undefined, runtime))).toEqual([]);
   });
 
   test("clearing leaves a user's own server", async () => {
