@@ -2,7 +2,6 @@ export { View } from '@tamagui/core';
 export * from './charts';
 export { Button, IconButton, TextButton } from './controls/buttons';
 export { Field } from './controls/Field';
-export { Input } from './controls/Input';
 export { Pill, PillRow } from './controls/Pill';
 export { SearchField } from './controls/SearchField';
 export { Spinner } from './controls/Spinner';
@@ -28,7 +27,6 @@ export { Text } from './text/Text';
 export {
   type ColorName,
   FONT_FAMILIES,
-  RADIUS,
   SPACE,
   type Tone,
   TOUCH_TARGET,

@@ -1,7 +1,7 @@
 import type { Failure, FailureKind } from '@midwatch/core';
 import { failureAdvice, failureTitle } from './strings';
 
-export interface FailureWords {
+interface FailureWords {
   title: string;
   /** The cause, or what to do next. */
   detail: string;

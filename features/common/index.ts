@@ -1,6 +1,6 @@
 export { formatAmount, formatTotal } from './amounts';
 export { DiscardGuard } from './components/DiscardGuard';
-export { FailureNotice, FailureState } from './components/FailureViews';
+export { FailureNotice } from './components/FailureViews';
 export { OfflineNotice, QueryPlaceholder, StaleNotice } from './components/QueryStates';
 export { RefreshButton } from './components/RefreshButton';
 export { ServerList } from './components/ServerList';

@@ -8,7 +8,7 @@ export interface ChartPoint {
 /** Unbroken runs of points, oldest first. Nothing is drawn between two runs. */
 export type Stretches = readonly (readonly ChartPoint[])[];
 
-export interface Scales {
+interface Scales {
   x: (at: number) => number;
   y: (size: number) => number;
 }

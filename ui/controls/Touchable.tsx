@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
 import { TOUCH_TARGET, usePalette } from '../theme/theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** How a press shows: rows and cards darken, all else fades. */
   feedback?: 'fade' | 'highlight';
   style?: ViewStyle;

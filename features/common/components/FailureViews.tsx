@@ -1,4 +1,4 @@
-import type { Failure } from '@midwatch/core';
+import type { Failure, FailureKind } from '@midwatch/core';
 import { EmptyState, Notice, TextButton } from '@midwatch/ui';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, useContext } from 'react';
@@ -12,15 +12,19 @@ interface FailureProps {
   onRetry?: () => void;
 }
 
+/** Asking again would end the same way. */
+const FINAL: readonly FailureKind[] = ['unsafeId', 'tooLarge'];
+
 /** In place of content that could not be loaded. */
 export function FailureState({ failure, onRetry }: FailureProps): ReactNode {
   const server = useContext(RouteServerContext);
+  const retry = FINAL.includes(failure.kind) ? undefined : onRetry;
   return (
     <EmptyState
       icon={CircleAlert}
       tone="down"
       {...describeFailure(failure)}
-      action={onRetry && { label: t('tryAgain'), onPress: onRetry }}
+      action={retry && { label: t('tryAgain'), onPress: retry }}
     >
       {server && isMendedByEditing(failure) && <TextButton {...editServerAction(server.id)} />}
     </EmptyState>

@@ -28,7 +28,7 @@ function RecentTrouble({ tally, failure }: ListedFunction): ReactNode {
   const { failed, stuck } = tally;
   if (failed + stuck === 0) return <Text variant="caption">{t('noFailures')}</Text>;
   return (
-    <View alignItems="flex-end" gap="xs">
+    <View gap="xs">
       {failed > 0 && (
         <Badge
           tone="down"
