@@ -93,7 +93,7 @@ test('a failed load is never an empty list, and a failed next page keeps its row
   await scrollUntil(page, named(page, 'item[6-9]\\d').first());
 
   await page.context().setOffline(true);
-  await expect(page.getByText('What you see is stale')).toBeAttached();
+  await expect(shown(page, 'What you see is stale')).toBeAttached();
   await expect(rows(page).first()).toBeAttached();
 });
 
