@@ -9,7 +9,7 @@ interface VersionRange {
 }
 
 /** `since` and `until` are the first and the last version that have the queue. */
-export interface QueueFacts extends VersionRange {
+interface QueueFacts extends VersionRange {
   /** The suffix of its appwrite-worker-* container. */
   worker: string;
   /** Its own depth route, or the name by which the databases route reads it. */
@@ -86,8 +86,8 @@ export function releaseOf(version: string, reportsDepth: boolean): Release {
 
 function covers({ since, until }: VersionRange, version: string): boolean {
   return (
-    compareVersions(version, since ?? version) >= 0 &&
-    compareVersions(version, until ?? version) <= 0
+    (!since || compareVersions(version, since) >= 0) &&
+    (!until || compareVersions(version, until) <= 0)
   );
 }
 

@@ -1,6 +1,7 @@
 import { SECOND, type Server } from '@midwatch/core';
 import {
   hashKey,
+  type Query,
   type QueryKey,
   QueryObserver,
   type QueryObserverOptions,
@@ -16,12 +17,24 @@ export const AGEING_STEP_MS = 5 * SECOND;
 /** A fleet's answers come by the hundred, and are looked at together. */
 const GATHER_MS = 50;
 
-/** As `getQueryState`, which spends most of its time on merging options that it does not use. */
-export function cachedState<Data>(
+/** The server's ID or the installation's endpoint under which this is cached. */
+export function ownerOf(queryKey: QueryKey): string {
+  return String(queryKey[1]);
+}
+
+/** By its hash, where the client's own methods would first merge options or scan the whole cache. */
+export function cachedQuery<Data>(
   { queryClient }: Runtime,
   queryKey: QueryKey,
+): Query<Data> | undefined {
+  return queryClient.getQueryCache().get<Data>(hashKey(queryKey));
+}
+
+export function cachedState<Data>(
+  runtime: Runtime,
+  queryKey: QueryKey,
 ): QueryState<Data> | undefined {
-  return queryClient.getQueryCache().get<Data>(hashKey(queryKey))?.state;
+  return cachedQuery<Data>(runtime, queryKey)?.state;
 }
 
 /** A query that is never fetched, only written to with `keep`. */
@@ -66,8 +79,8 @@ export function onServerNews(
 ): () => void {
   return queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
-    const { queryKey } = event.query;
-    listener(({ id, endpoint }) => queryKey.includes(id) || queryKey.includes(endpoint));
+    const owner = ownerOf(event.query.queryKey);
+    listener(({ id, endpoint }) => owner === id || owner === endpoint);
   });
 }
 

@@ -8,9 +8,9 @@ import {
 } from '@midwatch/core';
 import { QueryObserver, type QueryObserverOptions, type QueryState } from '@tanstack/react-query';
 import { mayAsk, presenceOf, type Runtime } from '../runtime';
-import { findServer, installationKey, serverKey, serversOf } from '../servers';
+import { findServer, serversOf } from '../servers';
 import { BACKGROUND_CHECK, dropBackgroundChecks, isChecking, roundKey } from './background';
-import { cachedState, joinOrStart } from './cache';
+import { cachedQuery, cachedState, joinOrStart, ownerOf } from './cache';
 import { checkServer } from './round';
 import { isPaused, snapshotOf } from './snapshots';
 import { isFailing, verdictOf } from './verdicts';
@@ -67,7 +67,12 @@ function roundQuery(
 }
 
 function poll({ queryClient }: Runtime, query: QueryObserverOptions<null>): () => void {
-  return new QueryObserver(queryClient, query).subscribe(() => {});
+  let stop = (): void => clearTimeout(start);
+  // In a task of its own, so that one server's requests leave before the next one's are prepared.
+  const start = setTimeout(() => {
+    stop = new QueryObserver(queryClient, query).subscribe(() => {});
+  });
+  return () => stop();
 }
 
 /**
@@ -116,17 +121,17 @@ export async function renewHealth(runtime: Runtime, server: Server): Promise<voi
   // Cancelling would restart the 10 s, so impatient taps would keep a hanging server's old verdict.
   if (isChecking(runtime, server)) await joinOrStart(runtime, round);
   if (!findServer(runtime, server.id) || !mayAsk(presenceOf(runtime).getState())) return;
-  void runtime.queryClient.invalidateQueries({ queryKey: round.queryKey, refetchType: 'none' });
+  cachedQuery(runtime, round.queryKey)?.invalidate();
   await joinOrStart(runtime, round);
 }
 
 /** A manual refresh. It renews all that is cached for these servers, and resolves with their verdicts. */
 export async function refreshServers(runtime: Runtime, servers: readonly Server[]): Promise<void> {
   const rounds = servers.map((server) => renewHealth(runtime, server));
-  for (const server of servers) {
-    for (const queryKey of [serverKey(server.id), installationKey(server)]) {
-      void runtime.queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-    }
-  }
+  const owners = new Set(servers.flatMap(({ id, endpoint }) => [id, endpoint]));
+  void runtime.queryClient.invalidateQueries(
+    { predicate: ({ queryKey }) => owners.has(ownerOf(queryKey)) },
+    { cancelRefetch: false },
+  );
   await Promise.all(rounds);
 }

@@ -1,7 +1,8 @@
 import type { Server } from '@midwatch/core';
 import { isAnswering, isChecking, isFailing, snapshotOf } from '../health';
+import { ownerOf } from '../health/cache';
 import { mayAsk, presenceOf, type Runtime } from '../runtime';
-import { findServer, serversOf } from '../servers';
+import { findServer } from '../servers';
 import { EARLY_INTERVAL_MS, sampleEarlyIfDue } from './earlySamples';
 import { countFailedJobsIfDue } from './failedJobs';
 
@@ -36,11 +37,7 @@ export function watchQueues(runtime: Runtime): () => void {
   const unsubscribe = runtime.queryClient.getQueryCache().subscribe((event) => {
     const hasEnded =
       event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
-    if (!hasEnded) return;
-    const checked = serversOf(runtime)
-      .getState()
-      .find(({ id }) => event.query.queryKey.includes(id));
-    if (checked) doWhatIsDue(checked.id);
+    if (hasEnded) doWhatIsDue(ownerOf(event.query.queryKey));
   });
   return () => {
     unsubscribe();
