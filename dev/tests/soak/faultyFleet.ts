@@ -8,7 +8,9 @@ import {
   VERSIONS,
   WIRE_FAULTS,
 } from '../../server';
+import { abortable, pause, throughFault } from '../../server/wire';
 import { dice } from './dice';
+import { withSteadyReplies } from './steadyReplies';
 
 export const FAILED_RUNS = 3;
 export const KEY_PATTERN = /soak-\d+-opens-nothing/g;
@@ -16,7 +18,7 @@ export const KEY_PATTERN = /soak-\d+-opens-nothing/g;
 /** A proxy that quotes the request's headers in its refusal. */
 const echoKey = ({ headers }) => ({
   status: 400,
-  body: JSON.stringify({ message: `Cannot pass on ${headers['x-appwrite-key']}`, code: 400 }),
+  body: JSON.stringify({ message: `Cannot pass on ${headers['X-Appwrite-Key']}`, code: 400 }),
 });
 const serverError = () => ({ status: 500, body: '{"message":"Error: Server Error","code":500}' });
 const FAULTS = [...WIRE_FAULTS.map((fault) => () => fault), echoKey, serverError];
@@ -41,7 +43,8 @@ const ILLNESSES = [{ failing: ['cache'] }, { version: '1.8.1', queues: { mails: 
 /** Servers that each go from one seeded spell of trouble to the next, a few minutes at a time. */
 export function faultyFleet({ seed, servers, delayMs }) {
   const { random, pick } = dice(seed);
-  const network = createStandInNetwork({ delayMs });
+  const network = createStandInNetwork();
+  const answer = withSteadyReplies(network.fetch);
 
   const members = Array.from({ length: servers }, (_, index) => {
     const key = `soak-${index}-opens-nothing`;
@@ -81,8 +84,15 @@ export function faultyFleet({ seed, servers, delayMs }) {
 
   function begin(member, spell, lastsMs: number) {
     member.spell = { ...spell, since: Date.now(), until: Date.now() + lastsMs };
-    member.standIn.state.fault = spell.fault;
   }
+
+  const fetch = (url: string, { headers, signal }) =>
+    abortable(signal, async () => {
+      await pause(delayMs);
+      const { spell } = members.find(({ standIn }) => url.startsWith(standIn.endpoint));
+      const fault = spell.fault?.({ path: url.split('?')[0], headers });
+      return throughFault(fault, () => answer(url, { headers }));
+    });
 
   function moveOn() {
     for (const member of members.filter(({ spell }) => spell.until <= Date.now())) {
@@ -92,7 +102,7 @@ export function faultyFleet({ seed, servers, delayMs }) {
 
   moveOn();
   return {
-    fetch: network.fetch,
+    fetch,
     members,
     moveOn,
     calmDown() {
