@@ -79,7 +79,7 @@ export interface ExecutionFilter {
   createdBefore?: number;
 }
 
-export interface DocumentQuery extends CollectionPath {
+interface DocumentQuery extends CollectionPath {
   conditions?: readonly Condition[];
   /** Only these documents, of which there may be 1 to 100. */
   ids?: readonly string[];

@@ -15,7 +15,7 @@ export interface List<Item> {
   items: Item[];
 }
 
-export interface ListRequest extends ApiRequest {
+interface ListRequest extends ApiRequest {
   /** For an order in which a cursor would lose its place. */
   byOffset?: boolean;
 }

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from '@midwatch/core';
+import { HOUR, MINUTE, pauseLeftMs, SECOND, type Snapshot } from '@midwatch/core';
 import type { HttpReply } from './transport';
 
 const WAIT_IF_NOT_TOLD = MINUTE;
@@ -22,17 +22,9 @@ export interface Pause {
 }
 
 export function createPause(): Pause {
-  let from = 0;
-  let until = 0;
+  let pause: Snapshot['pause'] = null;
   return {
-    start(waitMs) {
-      from = Date.now();
-      until = from + waitMs;
-    },
-    remainingMs() {
-      const now = Date.now();
-      // A clock set back must not silence a server for longer than it asked.
-      return now < from ? 0 : Math.max(0, until - now);
-    },
+    start: (waitMs) => void (pause = { at: Date.now(), waitMs }),
+    remainingMs: () => pauseLeftMs({ pause }, Date.now()),
   };
 }

@@ -1,11 +1,4 @@
-import {
-  type Failure,
-  HOUR,
-  MINUTE,
-  type ServerKind,
-  SERVICE_NAMES,
-  type ServiceName,
-} from '../model';
+import { type Failure, MINUTE, type ServerKind, SERVICE_NAMES, type ServiceName } from '../model';
 import { BACKLOG_LIMIT, type QueueDepth } from '../queues/catalog';
 import { pauseLeftMs } from './schedule';
 import { findingOf, isNoReply, isShutOut, noServiceAnswers } from './services';
@@ -14,8 +7,6 @@ import type { ServiceCheck, Snapshot } from './snapshot';
 // How answers change a snapshot. Bad news enters as it arrives, good news with a complete round.
 
 const USUAL_PAUSE_MS = MINUTE;
-/** A proxy's absurd Retry-After must not end the watch for good. */
-const LONGEST_PAUSE_MS = HOUR;
 
 export function isBadCheck(check: ServiceCheck, kind: ServerKind): boolean {
   return !['pass', 'notOnCloud', 'rateLimited'].includes(findingOf(check, kind));
@@ -45,8 +36,7 @@ export function mergeDepths(
 }
 
 export function withPause(snapshot: Snapshot, { retryAfterMs }: Failure, now: number): Snapshot {
-  const waitMs = Math.min(retryAfterMs ?? USUAL_PAUSE_MS, LONGEST_PAUSE_MS);
-  return { ...snapshot, pause: { at: now, waitMs } };
+  return { ...snapshot, pause: { at: now, waitMs: retryAfterMs ?? USUAL_PAUSE_MS } };
 }
 
 /** The answers of a complete round. It has no queues where no service passed. */

@@ -7,7 +7,7 @@ export function isYoungerThan(ageMs: number, at: number, now: number): boolean {
 }
 
 /** How much longer a 429 forbids asking. */
-export function pauseLeftMs({ pause }: Snapshot, now: number): number {
+export function pauseLeftMs({ pause }: Pick<Snapshot, 'pause'>, now: number): number {
   return pause && isYoungerThan(pause.waitMs, pause.at, now) ? pause.at + pause.waitMs - now : 0;
 }
 

@@ -92,6 +92,11 @@ export function needsKeyProof(services: ServiceChecks, serverKind: ServerKind): 
   return serverKind === 'cloud' && allRefused(services) && !lacksHealthScope(services);
 }
 
+/** The certificate and the time are asked for only where this holds. */
+export function anyCheckPassed({ services, api }: Pick<Snapshot, 'services' | 'api'>): boolean {
+  return [...Object.values(services), api].some((check) => check?.state === 'pass');
+}
+
 /** Whether the latest checks found no way in: no service gave a status, and no key was proved. */
 export function isShutOut({ services, api }: Pick<Snapshot, 'services' | 'api'>): boolean {
   return everyServiceGave(services, () => true) && api?.state !== 'pass';

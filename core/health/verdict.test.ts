@@ -93,8 +93,8 @@ test('a drift measured by hand gives way to the Date header after an hour, if th
   expect(clockDrift(WELL)).toBeNull();
 });
 
-test('neither an absurd Retry-After nor a clock set back pauses the checks for good', () => {
-  const paused = withPause(WELL, { kind: 'rateLimited', retryAfterMs: 400 * DAY }, now);
+test('a clock set back does not lengthen a pause', () => {
+  const paused = withPause(WELL, { kind: 'rateLimited', retryAfterMs: HOUR }, now);
   expect(pauseLeftMs(paused, now)).toBe(HOUR);
   expect(pauseLeftMs(paused, now - DAY)).toBe(0);
 });

@@ -1,6 +1,6 @@
 import { type QueueName, QUEUES } from './catalog';
 
-export interface QueueCommands {
+interface QueueCommands {
   logs: string;
   restart: string;
   retry: string;

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from '../model';
 
-export interface FailedJobCount {
+interface FailedJobCount {
   at: number;
   size: number;
 }

@@ -9,7 +9,7 @@ export interface InstallationQueues {
   overview: QueueOverview;
 }
 
-export interface FleetQueue {
+interface FleetQueue {
   installation: InstallationQueues;
   report: QueueReport;
 }

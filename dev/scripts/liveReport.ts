@@ -1,7 +1,7 @@
 import {
+  anyCheckPassed,
   type Amount,
   type Failure,
-  isShutOut,
   type Reason,
   type RunCounts,
   type Server,
@@ -71,7 +71,7 @@ function isFullyChecked(runtime: Runtime, server: Server): boolean {
   const snapshot = snapshotOf(runtime, server.id);
   if (isChecking(runtime, server)) return false;
   if (snapshot.pause) return true;
-  return isShutOut(snapshot) ? snapshot.reachable !== null : snapshot.slowChecksTried;
+  return anyCheckPassed(snapshot) ? snapshot.slowChecksTried : snapshot.reachable !== null;
 }
 
 /** "keyRejected" reads "key rejected". */

@@ -1,5 +1,6 @@
 import type { CallOptions, Timing } from '@midwatch/client';
 import {
+  anyCheckPassed,
   everyServiceGave,
   isBadCheck,
   isNoReply,
@@ -82,7 +83,7 @@ export async function checkServer(
   if (needsKeyProof(round.services, server.kind)) {
     round.api = await checkOf(client.proveKey(options));
   }
-  const passed = [...Object.values(round.services), round.api].some((one) => one?.state === 'pass');
+  const passed = anyCheckPassed(round);
   for (const [name, check] of Object.entries(round.services)) {
     if (passed && check.state === 'error') noteIfHidden(runtime, server, name, check.failure);
   }

@@ -67,7 +67,7 @@ export function useCountReadings(servers: readonly Server[]): CountReading[] {
   );
 }
 
-export type WaitingRuns = Reading<Amount & { oldestAt: number | null }>;
+type WaitingRuns = Reading<Amount & { oldestAt: number | null }>;
 
 /** The runs of the last 24 hours that are still waiting or processing. */
 export function useWaitingRuns(server: Server): WaitingRuns {

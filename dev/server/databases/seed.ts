@@ -28,7 +28,7 @@ export interface RelationshipSeed {
 }
 
 /** The user's fields, with relations as IDs, and optionally `$permissions` and `$createdAt`. */
-export type DocumentSeed = JsonObject & { $id: string };
+type DocumentSeed = JsonObject & { $id: string };
 
 export interface CollectionSeed {
   id: string;

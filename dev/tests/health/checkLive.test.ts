@@ -39,6 +39,7 @@ test('the command prints the verdict and the failed runs, sends only GETs and sh
 test.each([
   [{ queues: { mails: 1200 } }, 1, 'backlog: 1200 in mails'],
   [{ failing: ['cache'] }, 2, 'failing: cache'],
+  [{ fault: { status: 200, body: '{"status":"fail"}' } }, 2, 'failing: db'],
   [{ fault: 'reset' }, 2, 'no answer: unreachable'],
   [{ fault: 'html' }, 3, 'Failed runs: could not be read'],
   [{ fault: 'rateLimit' }, 3, 'rate limited'],
