@@ -1,7 +1,6 @@
 import { View } from '@tamagui/core';
 import Info from 'lucide-react-native/icons/info';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import { TextButton } from '../controls/buttons';
 import { type Glyph, Icon } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -20,7 +19,7 @@ interface NoticeProps {
   action?: Action;
 }
 
-/** A tinted banner, read aloud when it appears. */
+/** A tinted banner. It is a live region, since an announcement would be heard through the lock. */
 export function Notice({
   title,
   detail,
@@ -28,11 +27,10 @@ export function Notice({
   icon = Info,
   action,
 }: NoticeProps): ReactNode {
-  // Only a browser speaks an alert by itself.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <View
       role="alert"
+      aria-live="polite"
       flexDirection="row"
       gap={10}
       paddingHorizontal={14}
