@@ -3,13 +3,19 @@ import { Root } from '@midwatch/mobile/root/Root';
 import { createRuntime, discardOrphanKeys } from '@midwatch/state';
 import { registerRootComponent } from 'expo';
 import { type ReactNode, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { AdConsentForm } from './ads';
+import { BrowserHabits } from './BrowserHabits';
 import { DeviceAuthPrompt } from './device-auth';
 import { seedFleet } from './fleet';
 import { readLaunchOptions } from './launchOptions';
 import { DevPanel } from './panel';
 import { PhoneFrame } from './PhoneFrame';
 import { createDevServices } from './services';
+
+// Off by default in a browser, where a tab that was left would stay in the focus order.
+enableScreens();
 
 const options = readLaunchOptions();
 const runtime = createRuntime(createDevServices(options));
@@ -24,6 +30,7 @@ function DevApp(): ReactNode {
         <Root runtime={runtime}>
           <DevPanel />
           <AdConsentForm />
+          {Platform.OS === 'web' && <BrowserHabits />}
         </Root>
       )}
       <DeviceAuthPrompt />

@@ -20,6 +20,19 @@ test('a double tap opens a screen once', async ({ page }) => {
   }
 });
 
+test('a tab that was left is hidden, and the browser’s Back finds Home as it was', async ({
+  page,
+}) => {
+  await openApp(page);
+  const count = await page.getByTestId('fleet-count').elementHandle();
+  await storefront(page).click();
+  await tab(page, 'Users').click();
+  await expect(page.getByText('Pub/sub')).toBeHidden();
+  await page.goBack();
+  await expect(storefront(page)).toBeVisible();
+  expect(await count.isVisible()).toBe(true);
+});
+
 test.describe('on a small phone in the dark', () => {
   test.use({ viewport: { width: 320, height: 568 }, colorScheme: 'dark' });
 

@@ -112,3 +112,15 @@ for (const path of ['/nowhere', '/server/gone/health']) {
     await expect(button(page, 'Add your first server')).toBeVisible();
   });
 }
+
+test('a reload in the middle of a check stores no failure', async ({ page, serve }) => {
+  const standIn = createStandIn();
+  await openApp(page, { servers: [await serve(standIn)] });
+  await expect(page.getByTestId('server-status')).toHaveText('Healthy');
+  standIn.state.fault = 'hang';
+  const asked = standIn.requests.length;
+  await button(page, 'Refresh').click();
+  await expect.poll(() => standIn.requests.length).toBeGreaterThan(asked);
+  await page.reload();
+  await expect(page.getByTestId('server-status')).toHaveText('Healthy');
+});

@@ -7,7 +7,7 @@ import {
   useAdSlot,
   useRuntime,
 } from '@midwatch/state';
-import { Cell, Pill, PillRow, Row, Section } from '@midwatch/ui';
+import { ActionRow, Cell, Pill, PillRow, Section } from '@midwatch/ui';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { AdOutcome } from './network';
@@ -60,19 +60,12 @@ export function AdControls(): ReactNode {
           ))}
         </PillRow>
       </Cell>
-      <Row
+      <ActionRow
         title="Play it as at launch"
         subtitle="Otherwise it meets the next refresh"
-        titleColor="accent"
-        chevron={false}
         onPress={() => replayLaunch(runtime)}
       />
-      <Row
-        title="Play it with a consent form first"
-        titleColor="accent"
-        chevron={false}
-        onPress={replayWithForm}
-      />
+      <ActionRow title="Play it with a consent form first" onPress={replayWithForm} />
     </Section>
   );
 }

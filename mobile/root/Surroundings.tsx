@@ -1,5 +1,5 @@
 import { LockGate } from '@midwatch/features/lock';
-import { type Runtime, RuntimeProvider } from '@midwatch/state';
+import { type Runtime, RuntimeProvider, usePresence } from '@midwatch/state';
 import { OverlayHost, ThemeProvider } from '@midwatch/ui';
 import { type ReactNode, useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -25,10 +25,14 @@ export function Surroundings({
       <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
         <ThemeProvider>
           <LockGate>
-            <OverlayHost>{children}</OverlayHost>
+            <Overlays>{children}</Overlays>
           </LockGate>
         </ThemeProvider>
       </SafeAreaProvider>
     </RuntimeProvider>
   );
+}
+
+function Overlays({ children }: { children: ReactNode }): ReactNode {
+  return <OverlayHost muted={usePresence(({ locked }) => locked)}>{children}</OverlayHost>;
 }

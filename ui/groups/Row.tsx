@@ -69,17 +69,15 @@ function RowContent(props: RowContentProps & { accessory?: ReactNode }): ReactNo
 interface RowProps extends RowContentProps {
   /** Opens a screen or a sheet. */
   onPress?: () => void;
-  /** Pass false for a row that acts in place and opens nothing. */
-  chevron?: boolean;
   /** Its name for a screen reader, where its text would not do. */
   label?: string;
 }
 
-export function Row({ onPress, chevron = true, label, testID, ...content }: RowProps): ReactNode {
+export function Row({ onPress, label, testID, ...content }: RowProps): ReactNode {
   if (!onPress) return <RowContent {...content} testID={testID} />;
   return (
     <Touchable feedback="highlight" aria-label={label} testID={testID} onPress={() => onPress()}>
-      <RowContent {...content} accessory={chevron && <Icon glyph={ChevronRight} size={16} />} />
+      <RowContent {...content} accessory={<Icon glyph={ChevronRight} size={16} />} />
     </Touchable>
   );
 }

@@ -17,8 +17,14 @@ export function useCoverScreens(covering: boolean): void {
   }, [covering, countCover]);
 }
 
+interface OverlayHostProps {
+  /** Keeps toasts from being read aloud, which hiding them does not. */
+  muted: boolean;
+  children: ReactNode;
+}
+
 /** Keeps every screen clear of the keyboard, and draws sheets and toasts over them. */
-export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+export function OverlayHost({ muted, children }: OverlayHostProps): ReactNode {
   const [covers, countCover] = useReducer((count: number, change: 1 | -1) => count + change, 0);
   const covered = covers > 0;
   return (
@@ -36,7 +42,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           </KeyboardAvoidingView>
         </PortalProvider>
       </CountCoverContext>
-      <ToastHost />
+      <ToastHost muted={muted} />
     </Screen>
   );
 }

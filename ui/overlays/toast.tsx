@@ -2,7 +2,7 @@ import { View } from '@tamagui/core';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -16,12 +16,16 @@ export function showToast(text: string, type: 'success' | 'error' = 'success'): 
   void notificationAsync(
     type === 'success' ? NotificationFeedbackType.Success : NotificationFeedbackType.Error,
   );
-  AccessibilityInfo.announceForAccessibility(text);
   Toast.show({ type, text1: text, visibilityTime: type === 'success' ? 2500 : 5000 });
 }
 
-function drawToast({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactNode {
-  if (!isVisible) return null;
+const MutedContext = createContext(false);
+
+function ToastBubble({ type, text1 = '' }: ToastConfigParams<unknown>): ReactNode {
+  const muted = useContext(MutedContext);
+  useEffect(() => {
+    if (!muted) AccessibilityInfo.announceForAccessibility(text1);
+  }, [muted, text1]);
   return (
     <View
       flexDirection="row"
@@ -42,9 +46,15 @@ function drawToast({ type, text1, isVisible }: ToastConfigParams<unknown>): Reac
   );
 }
 
+const drawToast = (toast: ToastConfigParams<unknown>): ReactNode =>
+  toast.isVisible && <ToastBubble {...toast} />;
 const TOASTS = { success: drawToast, error: drawToast };
 
-export function ToastHost(): ReactNode {
+export function ToastHost({ muted }: { muted: boolean }): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={TOASTS} position="bottom" bottomOffset={bottom + ABOVE_FOOTER} />;
+  return (
+    <MutedContext value={muted}>
+      <Toast config={TOASTS} position="bottom" bottomOffset={bottom + ABOVE_FOOTER} />
+    </MutedContext>
+  );
 }

@@ -1,11 +1,12 @@
 import { LockGate } from '@midwatch/features/lock';
 import { phoneDeviceAuth } from '@midwatch/mobile/device/deviceAuth';
+import { Surroundings } from '@midwatch/mobile/root/Surroundings';
 import { RuntimeProvider, updatePresence, usePresence } from '@midwatch/state';
-import { OverlayHost, Sheet, Text, ThemeProvider } from '@midwatch/ui';
+import { OverlayHost, Sheet, showToast, Text, ThemeProvider } from '@midwatch/ui';
 import { act, render, screen } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
 import * as screenCapture from 'expo-screen-capture';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createPhone } from './phone';
 
@@ -73,6 +74,20 @@ test("under the lock, Android's back button leaves the app and spares an open sh
   await act(() => phone.answer('passed'));
   pressBack();
   expect([exitApp.mock.calls.length, closeSheet.mock.calls.length]).toEqual([1, 1]);
+});
+
+test('a toast is not read aloud until the lock opens', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  const phone = createPhone({ autoLock: true, idleTimeoutMin: 0 });
+  render(<Surroundings runtime={phone.runtime} />);
+  await screen.findByText('Midwatch is locked');
+  await act(() => phone.answer('passed'));
+  act(phone.leave);
+  act(phone.comeBack);
+  act(() => showToast('Document deleted'));
+  expect(announce).not.toHaveBeenCalledWith('Document deleted');
+  await act(() => phone.answer('passed'));
+  expect(announce).toHaveBeenCalledWith('Document deleted');
 });
 
 test('a cancelled prompt comes back with the next visit, and not by itself', async () => {
