@@ -6,8 +6,9 @@ import { useEffect } from 'react';
 export function BrowserHabits(): null {
   const runtime = useRuntime();
   useEffect(() => {
-    // The first history entry has no route keys, so Back would remount Home. This renews it.
-    router.setParams({});
+    // The first history entry has no route keys, so Back would remount Home. This renews it,
+    // after the first frame because it redraws every screen.
+    requestAnimationFrame(() => setTimeout(() => router.setParams({})));
     // A page that unloads fails its requests, which must not be stored as a server's silence.
     const leave = (): void => updatePresence(runtime, { foreground: false });
     window.addEventListener('beforeunload', leave);

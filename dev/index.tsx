@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
 import { Root } from '@midwatch/mobile/root/Root';
-import { createRuntime, discardOrphanKeys } from '@midwatch/state';
+import { createRuntime, discardOrphanKeys, serversOf } from '@midwatch/state';
 import { registerRootComponent } from 'expo';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
@@ -19,10 +19,11 @@ enableScreens();
 
 const options = readLaunchOptions();
 const runtime = createRuntime(createDevServices(options));
+const hasServers = serversOf(runtime).getState().length > 0;
 const seeding = discardOrphanKeys(runtime).then(() => seedFleet(runtime, options.fleet));
 
 function DevApp(): ReactNode {
-  const [seeded, setSeeded] = useState(false);
+  const [seeded, setSeeded] = useState(hasServers);
   useEffect(() => void seeding.then(() => setSeeded(true)), []);
   return (
     <PhoneFrame>

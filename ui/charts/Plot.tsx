@@ -1,8 +1,9 @@
-import type { ScaleLinear } from 'd3-scale';
+import { ticks } from 'd3-array';
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Line, Path, Rect, Text, type TextProps } from 'react-native-svg';
 import { FONT_FAMILIES, type Tone, usePalette } from '../theme/theme';
 import { formatClock, formatNumber } from '../words/format';
+import type { Scale } from './scale';
 import {
   areaPath,
   type ChartPoint,
@@ -32,8 +33,8 @@ export interface PlotProps {
 interface Layout {
   width: number;
   height: number;
-  x: ScaleLinear<number, number>;
-  y: ScaleLinear<number, number>;
+  x: Scale;
+  y: Scale;
   touched: ChartPoint | undefined;
 }
 
@@ -47,10 +48,12 @@ function Label(props: TextProps): ReactNode {
 export function Plot(props: PlotProps & Layout): ReactNode {
   const { stretches, from, to, limit, tone, width, height, x, y, touched } = props;
   const palette = usePalette();
-  const [left, right, bottom, top] = [x(from), x(to), y(0), Math.min(...y.range())];
+  const [left, right, bottom, top] = [x(from), x(to), y(0), Math.min(...y.range)];
   const shown = clipStretches(stretches, from);
   const marked = touched ?? shown.at(-1)?.at(-1);
-  const levels = y.ticks(VALUE_TICKS).filter((level) => Math.abs(y(level) - y(limit)) > LABEL_SIZE);
+  const levels = ticks(...y.domain, VALUE_TICKS).filter(
+    (level) => Math.abs(y(level) - y(limit)) > LABEL_SIZE,
+  );
   const gaps = gapsOf(stretches, from, to)
     .map(([start, end]) => ({ start, x: x(start), width: x(end) - x(start) }))
     .filter((gap) => gap.width >= SMALLEST_GAP_WIDTH);

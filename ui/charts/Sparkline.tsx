@@ -1,8 +1,8 @@
-import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { type Tone, usePalette } from '../theme/theme';
+import { linearScale } from './scale';
 import { type ChartPoint, linePath } from './series';
 
 const WIDTH = 56;
@@ -19,9 +19,9 @@ export function Sparkline({ points, tone }: SparklineProps): ReactNode {
   const palette = usePalette();
   if (points.length < 2) return null;
 
-  const extent = (values: number[]): number[] => [Math.min(...values), Math.max(...values)];
-  const x = scaleLinear(extent(points.map(({ at }) => at)), [STROKE, WIDTH - STROKE]);
-  const y = scaleLinear(extent(points.map(({ size }) => size)), [HEIGHT - STROKE, STROKE]);
+  const extent = (values: number[]): [number, number] => [Math.min(...values), Math.max(...values)];
+  const x = linearScale(extent(points.map(({ at }) => at)), [STROKE, WIDTH - STROKE]);
+  const y = linearScale(extent(points.map(({ size }) => size)), [HEIGHT - STROKE, STROKE]);
   return (
     <View aria-hidden>
       <Svg width={WIDTH} height={HEIGHT}>

@@ -1,9 +1,10 @@
-import { scaleLinear } from 'd3-scale';
+import { nice } from 'd3-array';
 import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import { Text } from '../text/Text';
 import { formatClockSeconds, formatNumber } from '../words/format';
 import { Plot, type PlotProps, VALUE_TICKS } from './Plot';
+import { linearScale } from './scale';
 import { clipStretches, nearestPoint } from './series';
 import { t } from './strings';
 
@@ -23,13 +24,13 @@ export function TimeChart({ summary, ...plot }: TimeChartProps): ReactNode {
 
   const shown = clipStretches(plot.stretches, plot.from);
   const highest = Math.max(plot.limit, ...shown.flat().map(({ size }) => size));
-  const y = scaleLinear([0, highest], [HEIGHT - MARGIN.bottom, MARGIN.top]).nice(VALUE_TICKS);
-  const labelWidth = formatNumber(Math.max(...y.domain())).length * DIGIT_WIDTH;
-  const x = scaleLinear([plot.from, plot.to], [labelWidth + MARGIN.left, width - MARGIN.right]);
+  const y = linearScale(nice(0, highest, VALUE_TICKS), [HEIGHT - MARGIN.bottom, MARGIN.top]);
+  const labelWidth = formatNumber(Math.max(...y.domain)).length * DIGIT_WIDTH;
+  const x = linearScale([plot.from, plot.to], [labelWidth + MARGIN.left, width - MARGIN.right]);
 
   const touched = touchedAt === null ? undefined : nearestPoint(shown, touchedAt);
   const follow = ({ nativeEvent }: GestureResponderEvent): void =>
-    setTouchedAt(x.invert(nativeEvent.locationX));
+    setTouchedAt(linearScale(x.range, x.domain)(nativeEvent.locationX));
 
   return (
     <View>
