@@ -1,5 +1,5 @@
 const transformIgnorePatterns = [
-  '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@tamagui|@shopify/flash-list|lucide-react-native|d3-|internmap))',
+  '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@tamagui|@shopify/flash-list|lucide-react-native|d3-))',
 ];
 
 const phone = (platform, testMatch) => ({

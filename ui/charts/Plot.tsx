@@ -1,4 +1,3 @@
-import { ticks } from 'd3-array';
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Line, Path, Rect, Text, type TextProps } from 'react-native-svg';
 import { FONT_FAMILIES, type Tone, usePalette } from '../theme/theme';
@@ -14,7 +13,6 @@ import {
 } from './series';
 import { t } from './strings';
 
-export const VALUE_TICKS = 3;
 const LABEL_SIZE = 11;
 const GAP_LABEL_WIDTH = 60;
 const SMALLEST_GAP_WIDTH = 3;
@@ -35,6 +33,7 @@ interface Layout {
   height: number;
   x: Scale;
   y: Scale;
+  levels: number[];
   touched: ChartPoint | undefined;
 }
 
@@ -51,9 +50,7 @@ export function Plot(props: PlotProps & Layout): ReactNode {
   const [left, right, bottom, top] = [x(from), x(to), y(0), Math.min(...y.range)];
   const shown = clipStretches(stretches, from);
   const marked = touched ?? shown.at(-1)?.at(-1);
-  const levels = ticks(...y.domain, VALUE_TICKS).filter(
-    (level) => Math.abs(y(level) - y(limit)) > LABEL_SIZE,
-  );
+  const levels = props.levels.filter((level) => Math.abs(y(level) - y(limit)) > LABEL_SIZE);
   const gaps = gapsOf(stretches, from, to)
     .map(([start, end]) => ({ start, x: x(start), width: x(end) - x(start) }))
     .filter((gap) => gap.width >= SMALLEST_GAP_WIDTH);

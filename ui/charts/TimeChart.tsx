@@ -1,10 +1,9 @@
-import { nice } from 'd3-array';
 import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import { Text } from '../text/Text';
 import { formatClockSeconds, formatNumber } from '../words/format';
-import { Plot, type PlotProps, VALUE_TICKS } from './Plot';
-import { linearScale } from './scale';
+import { Plot, type PlotProps } from './Plot';
+import { axisLevels, linearScale } from './scale';
 import { clipStretches, nearestPoint } from './series';
 import { t } from './strings';
 
@@ -24,8 +23,10 @@ export function TimeChart({ summary, ...plot }: TimeChartProps): ReactNode {
 
   const shown = clipStretches(plot.stretches, plot.from);
   const highest = Math.max(plot.limit, ...shown.flat().map(({ size }) => size));
-  const y = linearScale(nice(0, highest, VALUE_TICKS), [HEIGHT - MARGIN.bottom, MARGIN.top]);
-  const labelWidth = formatNumber(Math.max(...y.domain)).length * DIGIT_WIDTH;
+  const levels = axisLevels(highest);
+  const top = Math.max(...levels);
+  const y = linearScale([0, top], [HEIGHT - MARGIN.bottom, MARGIN.top]);
+  const labelWidth = formatNumber(top).length * DIGIT_WIDTH;
   const x = linearScale([plot.from, plot.to], [labelWidth + MARGIN.left, width - MARGIN.right]);
 
   const touched = touchedAt === null ? undefined : nearestPoint(shown, touchedAt);
@@ -56,7 +57,15 @@ export function TimeChart({ summary, ...plot }: TimeChartProps): ReactNode {
         {/* A touch is located within the view that it hits, which must be the one above. */}
         <View style={{ pointerEvents: 'none' }}>
           {width > 0 && (
-            <Plot {...plot} width={width} height={HEIGHT} x={x} y={y} touched={touched} />
+            <Plot
+              {...plot}
+              width={width}
+              height={HEIGHT}
+              x={x}
+              y={y}
+              levels={levels}
+              touched={touched}
+            />
           )}
         </View>
       </View>
