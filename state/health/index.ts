@@ -3,5 +3,5 @@ export { onServerNews, onVerdictsAgeing } from './cache';
 export * from './polling';
 export { sampleQueues } from './queueChecks';
 export { measureDrift } from './slowChecks';
-export { isPaused, pauseChecks, snapshotOf, useSnapshot } from './snapshots';
+export { snapshotOf, useSnapshot } from './snapshots';
 export * from './verdicts';

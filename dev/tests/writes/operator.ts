@@ -18,7 +18,7 @@ import { createTestRuntime } from '../support/runtime';
 
 export const isWrite = ({ method }) => method !== 'GET';
 
-export const pathTo = (name: string) => {
+const pathTo = (name: string) => {
   const [collectionId, documentId] = name.split(/\/(.*)/);
   return { databaseId: 'shop', collectionId, documentId };
 };
