@@ -106,6 +106,10 @@ test.each([
   expect(causeHeadline(errors)).toBe(headline);
 });
 
+test('a headline leaves out the error code that Appwrite appends', () => {
+  expect(causeHeadline('Executor gone\\nError Code: 500')).toBe('Executor gone');
+});
+
 test('runs with no output have no headline, and group by their HTTP code', () => {
   expect(causeHeadline(' \n')).toBe('');
   expect(keyOf(' \n')).toBe(keyOf(''));
