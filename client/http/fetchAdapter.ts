@@ -13,12 +13,13 @@ export type ReplyHeaders = Partial<Record<(typeof WANTED_HEADERS)[number], strin
 /**
  * Axios's own fetch adapter needs React Native's Request worked around, caps a reply on a phone
  * only once it has all arrived, and costs more time than the request when a whole fleet is checked.
+ * The headers go around axios, whose errors would carry the key.
  */
-export function fetchAdapter(fetch: Fetch): AxiosAdapter {
+export function fetchAdapter(fetch: Fetch, sentHeaders: Record<string, string>): AxiosAdapter {
   return async (config) => {
     const response = await fetch(config.url ?? '', {
       method: config.method?.toUpperCase(),
-      headers: config.headers.toJSON(true),
+      headers: sentHeaders,
       body: config.data,
       signal: config.signal as AbortSignal,
       redirect: 'manual',

@@ -31,7 +31,7 @@ export function createTransport(fetch: Fetch): Transport {
   return ({ method, url, headers, body, signal, maxBytes }) =>
     new Promise((resolve, reject) => {
       // Made late, to keep axios out of the launch, and without its defaults, which round 64-bit integers.
-      axios ??= new Axios({ adapter: fetchAdapter(fetch) });
+      axios ??= new Axios({});
       const connection = new AbortController();
       const finish = (): void => {
         clearTimeout(deadline);
@@ -52,7 +52,7 @@ export function createTransport(fetch: Fetch): Transport {
         .request<string>({
           method,
           url,
-          headers,
+          adapter: fetchAdapter(fetch, headers),
           data: body,
           signal: connection.signal,
           maxContentLength: maxBytes,

@@ -21,6 +21,7 @@ import { noteIfHidden, unlessHidden } from './hiddenOnCloud';
 import { checkQueues, readingOf } from './queueChecks';
 import { runSlowChecks } from './slowChecks';
 import { updateSnapshot } from './snapshots';
+import { nextTurn } from './turns';
 
 interface RoundOptions {
   signal: AbortSignal;
@@ -59,6 +60,11 @@ export async function checkServer(
     return { state: value.status ?? 'pass', pingMs: Math.round(value.roundTripMs) };
   }
 
+  async function readQueues(): Promise<boolean> {
+    await nextTurn(runtime);
+    return !rateLimited && !signal.aborted && checkQueues(runtime, server, queuesMaxAgeMs);
+  }
+
   const services = SERVICE_NAMES.map(async (name) => {
     const check = await checkOf(
       unlessHidden(runtime, server, name, () => client.health(name, options)),
@@ -69,9 +75,7 @@ export async function checkServer(
     }
     // The first pass frees a slot and shows that the server can answer, so no time is lost by
     // waiting for it, and a server that hangs or refuses the key is spared the queue checks.
-    if (check.state === 'pass' && server.kind === 'selfHosted' && !rateLimited && !signal.aborted) {
-      queuesRead ??= checkQueues(runtime, server, queuesMaxAgeMs);
-    }
+    if (check.state === 'pass' && server.kind === 'selfHosted') queuesRead ??= readQueues();
   });
 
   const pinged = outcomeOf(client.ping(options));
@@ -92,6 +96,8 @@ export async function checkServer(
     const version = value?.version ?? null;
     const reachable = !failure || !isNoReply(failure);
     update((known) => ({ ...known, reachable, version: version ?? known.version }));
+    // In line behind the queues.
+    await nextTurn(runtime);
     if (passed && !signal.aborted) await runSlowChecks(runtime, server, { requested, version });
   });
 

@@ -229,8 +229,28 @@ describe('a host', () => {
     expect([...new Set(kinds)].join(' ')).toBe(
       'db cache pubsub storage version queue certificate time',
     );
-    const waves = new Set(standIn.requests.map(({ at }) => at));
+    const waves = new Set(standIn.requests.map(({ at }) => Math.round((at - START) / 100)));
     expect(waves.size).toBe(Math.ceil(kinds.length / 4));
+  });
+
+  test('keeps that order in a fleet whose replies come faster than it can be asked', async () => {
+    const fleet = createFleet({ delayMs: 1 });
+    let last;
+    for (let count = 0; count < 20; count += 1) last = await fleet.add(`shop${count}.test`);
+    await fleet.watch(SECOND);
+    const kinds = last.standIn.requests.map(({ path }) => path.split('/')[3]);
+    expect(kinds.slice(-3)).toEqual(['queue', 'certificate', 'time']);
+  });
+
+  test('is found Down before the queues of a whole fleet have been asked for', async () => {
+    const fleet = createFleet({ delayMs: 100 });
+    const others = [];
+    for (let count = 0; count < 20; count += 1) others.push(await fleet.add(`shop${count}.test`));
+    const sick = await fleet.add('sick.test', { failing: ['cache'] });
+    await fleet.watch(102);
+    expect(sick.verdict().status).toBe('down');
+    await pass(100);
+    expect(others.filter(({ asked }) => asked(/queue/) > 0).length).toBeLessThan(5);
   });
 
   test.each([
