@@ -22,6 +22,8 @@ interface ListenOptions {
   port?: number;
 }
 
+/** As Traefik's default, which stands in front of Appwrite. Node's own is 5 s. */
+const IDLE_CONNECTION_MS = 180_000;
 const LOOPBACK_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 /** Any origin passes the preflight, only a local one may read a reply, and Date stays hidden. */
@@ -60,7 +62,10 @@ export async function listen(
       return RESPONSE_ALREADY_SENT;
     }
   });
-  const server = createServer(getRequestListener(front.fetch, { overrideGlobalObjects: false }));
+  const server = createServer(
+    { keepAliveTimeout: IDLE_CONNECTION_MS },
+    getRequestListener(front.fetch, { overrideGlobalObjects: false }),
+  );
   await once(server.listen(port, '127.0.0.1'), 'listening');
 
   return {
