@@ -1,1 +1,1 @@
-export * from './cause';
+export { causeHeadline, causeKey } from './cause';

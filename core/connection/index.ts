@@ -1,2 +1,2 @@
 export { isCloudEndpoint, readEndpoint } from './endpoint';
-export * from './serverForm';
+export { type FormProblem, isSameProject, type ServerForm, serverFormSchema } from './serverForm';

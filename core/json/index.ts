@@ -1,3 +1,3 @@
-export * from './outline';
-export * from './parseJson';
-export * from './stringifyJson';
+export { outlineJson, type OutlineLine, summariseJson } from './outline';
+export { MAX_JSON_DEPTH, parseJson } from './parseJson';
+export { stringifyJson } from './stringifyJson';

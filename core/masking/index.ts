@@ -1,2 +1,2 @@
-export * from './mask';
+export { type Masked, type MaskedText, maskSecrets, maskText } from './mask';
 export { MASK } from './scan';

@@ -1,8 +1,37 @@
 export { type FieldEdit, reviewEdit } from './cautions';
-export * from './change';
-export * from './draft';
-export * from './ledger';
+export {
+  alteredKeys,
+  type Change,
+  fieldsToRestore,
+  keysRelinkedUnchecked,
+  replacedData,
+  storedEdits,
+  targetName,
+  unrestoredKeys,
+  type WriteTarget,
+} from './change';
+export { readDraft } from './draft';
+export {
+  confirmWrite,
+  isRefusedWrite,
+  isUnsettled,
+  mayRefuseRepeat,
+  settleWrites,
+  withdrawWrite,
+} from './ledger';
 export { claimedLinks, type OwnedLink, withoutLinks } from './links';
-export * from './losses';
-export * from './session';
+export {
+  type CountedReferrer,
+  deleteLosses,
+  type Loss,
+  type Referrer,
+  referrersTo,
+} from './losses';
+export {
+  advanceSession,
+  WRITE_SESSION_MS,
+  type WriteBlock,
+  writeBlockFor,
+  type WriteSession,
+} from './session';
 export { fieldsToSend, hasChanged } from './values';

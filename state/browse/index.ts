@@ -1,2 +1,8 @@
-export * from './filters';
-export * from './queries';
+export { applyFilter, filterAt, type FilterPlace, type KeptFilter, useFilter } from './filters';
+export {
+  collectionQuery,
+  databaseQuery,
+  documentQuery,
+  documentsKey,
+  seedFromList,
+} from './queries';
