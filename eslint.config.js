@@ -38,7 +38,10 @@ const forbid = (...group) => ({
   'no-restricted-imports': [
     'error',
     {
-      paths: [{ name: 'lucide-react-native', message: 'Adds 2 MB. Import /icons/<name>.' }],
+      paths: [
+        { name: 'lucide-react-native', message: 'Adds 2 MB. Import /icons/<name>.' },
+        { name: 'zod', message: 'Runs 500 kB at launch, every locale included. Import zod/v3.' },
+      ],
       patterns: group.length > 0 ? [{ group }] : [],
     },
   ],

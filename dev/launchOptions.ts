@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 const optionsSchema = z.object({
   // These two are absent where the address does not say, so that what is stored stands.

@@ -1,5 +1,5 @@
-import { compareVersions, type Failure, failureOf, ServerError } from '@midwatch/core';
-import * as z from 'zod';
+import { compareVersions, type Failure, failureOf, type Schema, ServerError } from '@midwatch/core';
+import { z } from 'zod/v3';
 import type { CallOptions, ScopeFinding, ServerReader } from '../ServerClient';
 import { bodyOf, isRefusal } from './answers';
 import type { Api } from './api';
@@ -16,7 +16,7 @@ const listBody = z.object({ total: z.number() });
 interface Probe {
   scope: string;
   request: ApiRequest;
-  schema: z.ZodType;
+  schema: Schema;
 }
 
 const HEALTH: Probe = { scope: 'health.read', request: { path: ['health'] }, schema: healthBody };

@@ -3,10 +3,11 @@ import {
   type FailureKind,
   maskSecrets,
   parseJson,
+  type Schema,
   SECOND,
   ServerError,
 } from '@midwatch/core';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { requestedWaitMs } from '../http/rateLimit';
 import type { HttpReply } from '../http/transport';
 import type { Timing } from '../ServerClient';
@@ -59,7 +60,7 @@ export function toAnswer(reply: HttpReply, sentKeys: string[]): Answer {
 }
 
 /** The fields of a good answer that `schema` names. Anything else throws a ServerError. */
-export function bodyOf<Body>({ text, failure }: Answer, schema: z.ZodType<Body>): Body {
+export function bodyOf<Body>({ text, failure }: Answer, schema: Schema<Body>): Body {
   if (failure) throw new ServerError(failure);
   if (isWebPage(text)) throw new ServerError({ kind: 'webPage' });
   try {

@@ -1,5 +1,4 @@
-import { ServerError, stringifyJson } from '@midwatch/core';
-import type { z } from 'zod';
+import { type Schema, ServerError, stringifyJson } from '@midwatch/core';
 import type { InSlot } from '../http/slots';
 import type { Transport } from '../http/transport';
 import type { CallOptions, Connection, WriteOptions } from '../ServerClient';
@@ -15,7 +14,7 @@ export interface Api {
   installation: Installation;
   /** Resolves with any reply, a refusal included. */
   ask(request: ApiRequest, options?: SendOptions): Promise<Answer>;
-  read<Body>(request: ApiRequest, schema: z.ZodType<Body>, options?: SendOptions): Promise<Body>;
+  read<Body>(request: ApiRequest, schema: Schema<Body>, options?: SendOptions): Promise<Body>;
 }
 
 interface ApiSetup extends SharedState {

@@ -7,7 +7,7 @@ import type {
   Relation,
   StoredDocument,
 } from '@midwatch/core';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { optionalText } from './wire';
 
 /** What parseJson gives needs no second walk. */
@@ -50,7 +50,7 @@ const relation = z
   }));
 
 const field = z
-  .looseObject({
+  .object({
     key: z.string(),
     type: z.string(),
     status: z.string().catch('available'),
@@ -60,6 +60,7 @@ const field = z
     default: json.optional(),
     elements: z.array(z.string()).nullish(),
   })
+  .passthrough()
   .transform((sent): Field => ({
     key: sent.key,
     type: FIELD_TYPES.get(sent.type) ?? 'other',

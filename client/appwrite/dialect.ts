@@ -3,10 +3,10 @@ import {
   type CollectionPath,
   compareVersions,
   failureOf,
+  type Schema,
   ServerError,
   type StoredDocument,
 } from '@midwatch/core';
-import type { z } from 'zod';
 import type { CallOptions } from '../ServerClient';
 import { isRefusal } from './answers';
 import type { Api } from './api';
@@ -21,8 +21,8 @@ export interface Dialect {
   databasesPath: string[];
   collectionsPath(databaseId: string): string[];
   documentsPath(path: CollectionPath): string[];
-  collectionList: z.ZodType<List<Collection>>;
-  documentList: z.ZodType<List<StoredDocument>>;
+  collectionList: Schema<List<Collection>>;
+  documentList: Schema<List<StoredDocument>>;
 }
 
 function dialect(databases: string, collections: string, documents: string): Dialect {

@@ -1,5 +1,5 @@
 import { type Execution, type ServerFunction, TOTAL_CAP } from '@midwatch/core';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import type { ExecutionFilter, ServerReader } from '../ServerClient';
 import type { Api } from './api';
 import { listOf, readPage } from './paging';

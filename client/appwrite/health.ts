@@ -1,5 +1,5 @@
 import { SECOND } from '@midwatch/core';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import type { ServerReader } from '../ServerClient';
 import { bodyOf } from './answers';
 import type { Api } from './api';

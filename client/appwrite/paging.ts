@@ -1,5 +1,5 @@
-import { type Page, TOTAL_CAP } from '@midwatch/core';
-import * as z from 'zod';
+import { type Page, type Schema, TOTAL_CAP } from '@midwatch/core';
+import { z } from 'zod/v3';
 import type { PageOptions } from '../ServerClient';
 import { type Answer, bodyOf } from './answers';
 import type { Api } from './api';
@@ -27,7 +27,7 @@ interface Bookmark {
 }
 
 /** Appwrite names a list's items after their kind: `{ total, users: [...] }`. */
-export function listOf<Item>(name: string, item: z.ZodType<Item>): z.ZodType<List<Item>> {
+export function listOf<Item>(name: string, item: Schema<Item>): Schema<List<Item>> {
   return z
     .object({ total: z.number(), [name]: z.array(item) })
     .transform((list) => ({ total: list.total as number, items: list[name] as Item[] }));
@@ -36,7 +36,7 @@ export function listOf<Item>(name: string, item: z.ZodType<Item>): z.ZodType<Lis
 export async function readPage<Item extends { id: string }>(
   api: Api,
   request: ListRequest,
-  schema: z.ZodType<List<Item>>,
+  schema: Schema<List<Item>>,
   { after, limit = PAGE_SIZE, ...options }: PageOptions = {},
 ): Promise<Page<Item> & { bytes: number }> {
   const { offset, ids }: Bookmark = after ? JSON.parse(after) : { offset: 0, ids: [] };

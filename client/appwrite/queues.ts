@@ -7,7 +7,7 @@ import {
   QUEUES,
   ServerError,
 } from '@midwatch/core';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { DEADLINE_MS } from '../http/transport';
 import type { CallOptions, QueueOptions, ServerReader } from '../ServerClient';
 import { type Answer, bodyOf } from './answers';

@@ -1,5 +1,5 @@
 import type { Bucket, StoredFile } from '@midwatch/core';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import type { ServerReader } from '../ServerClient';
 import { unlessGuest } from './access';
 import type { Api } from './api';

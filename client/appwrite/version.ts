@@ -1,5 +1,5 @@
 import { failureOf } from '@midwatch/core';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import type { CallOptions, Timing } from '../ServerClient';
 import { bodyOf } from './answers';
 import type { Api } from './api';

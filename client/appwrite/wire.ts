@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 /** A date as Appwrite writes it, in milliseconds. */
 export const instant = z.string().transform(Date.parse).pipe(z.number());

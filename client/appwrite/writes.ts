@@ -1,5 +1,5 @@
 import type { DocumentPath } from '@midwatch/core';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import type { GuardedWriteOptions, ServerWriter } from '../ServerClient';
 import type { Api } from './api';
 import { storedDocument } from './databaseSchemas';

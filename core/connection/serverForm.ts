@@ -1,5 +1,5 @@
-import * as z from 'zod';
-import { type Server, serverSchema } from '../model';
+import { z } from 'zod/v3';
+import { type Schema, type Server, serverSchema } from '../model';
 import { type EndpointReading, isCloudEndpoint, isSameHost, readEndpoint } from './endpoint';
 import { cleanPasted, looksLikeKey } from './pasted';
 
@@ -20,26 +20,27 @@ export type FormProblem =
   | 'keyNeededAgain';
 
 const problem = (code: FormProblem): string => code;
+const isFilled = (text: string): boolean => text !== '';
 const isNoKey = (text: string): boolean => !looksLikeKey(text);
 
 const name = z
   .string()
-  .overwrite((typed) =>
+  .transform((typed) =>
     typed
       .normalize('NFC')
       .replace(/[\s\u200b]+/g, ' ')
       .trim(),
   )
-  .min(1, problem('nameEmpty'))
+  .refine(isFilled, problem('nameEmpty'))
   .refine(isNoKey, problem('keyMisplaced'))
   .refine((text) => [...text].length <= NAME_MAX_LENGTH, problem('nameTooLong'));
 
 const projectId = z
   .string()
-  .overwrite(cleanPasted)
-  .min(1, problem('projectEmpty'))
+  .transform(cleanPasted)
+  .refine(isFilled, problem('projectEmpty'))
   .refine(isNoKey, problem('keyMisplaced'))
-  .regex(/^[a-z\d][\w.-]{0,35}$/i, problem('projectInvalid'));
+  .refine((text) => /^[a-z\d][\w.-]{0,35}$/i.test(text), problem('projectInvalid'));
 
 function cleanKey(typed: string): string {
   const key = cleanPasted(typed);
@@ -52,10 +53,9 @@ function cleanKey(typed: string): string {
 
 const key = z
   .string()
-  .max(KEY_MAX_LENGTH, { error: problem('keyTooLong'), abort: true })
-  .overwrite(cleanKey)
-  .regex(/^[!-~]*$/, problem('keyInvalid'))
-  .refine((text) => !text.includes('...'), problem('keyInvalid'));
+  .max(KEY_MAX_LENGTH, problem('keyTooLong'))
+  .transform(cleanKey)
+  .refine((text) => /^[!-~]*$/.test(text) && !text.includes('...'), problem('keyInvalid'));
 
 export interface ServerForm extends Pick<Server, 'name' | 'kind' | 'endpoint' | 'projectId'> {
   /** Empty keeps the saved key. */
@@ -66,11 +66,11 @@ export interface ServerForm extends Pick<Server, 'name' | 'kind' | 'endpoint' | 
 export function serverFormSchema(
   allowLoopbackHttp: boolean,
   saved?: Server,
-): z.ZodType<ServerForm, ServerForm> {
+): Schema<ServerForm, ServerForm> {
   const endpoint = z.string().transform((typed, context) => {
     const reading = readEndpoint(typed, allowLoopbackHttp);
     if (reading.kind === 'endpoint') return reading.endpoint;
-    context.addIssue(problem(reading.kind));
+    context.addIssue({ code: 'custom', message: problem(reading.kind), fatal: true });
     return z.NEVER;
   });
   return z
@@ -79,15 +79,15 @@ export function serverFormSchema(
       kind: serverSchema.shape.kind,
       endpoint,
       projectId,
-      key: saved ? key : key.min(1, problem('keyEmpty')),
+      key: saved ? key : key.refine(isFilled, problem('keyEmpty')),
     })
     .refine((form) => form.projectId !== form.key, {
       path: ['projectId'],
-      error: problem('keyMisplaced'),
+      message: problem('keyMisplaced'),
     })
     .refine((form) => !saved || form.key !== '' || isSameHost(form.endpoint, saved.endpoint), {
       path: ['key'],
-      error: problem('keyNeededAgain'),
+      message: problem('keyNeededAgain'),
     })
     .transform((form) => ({ ...form, kind: isCloudEndpoint(form.endpoint) ? 'cloud' : form.kind }));
 }

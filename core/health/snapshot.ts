@@ -1,9 +1,9 @@
-import * as z from 'zod';
-import { type Failure, failureKindSchema, SERVICE_NAMES } from '../model';
+import { z } from 'zod/v3';
+import { type Failure, failureKindSchema, type Schema, SERVICE_NAMES } from '../model';
 import { QUEUE_NAMES, type QueueDepth } from '../queues/catalog';
 
 /** It names no `message`, so parsing a snapshot removes the server's own words. */
-const failureSchema: z.ZodType<Failure> = z.object({
+const failureSchema: Schema<Failure> = z.object({
   kind: failureKindSchema,
   httpStatus: z.number().optional(),
   scope: z.string().optional(),
@@ -13,10 +13,10 @@ const serviceCheckSchema = z.discriminatedUnion('state', [
   z.object({ state: z.enum(['pass', 'fail']), pingMs: z.number() }),
   z.object({ state: z.literal('error'), failure: failureSchema }),
 ]);
-const serviceChecksSchema = z.partialRecord(z.enum(SERVICE_NAMES), serviceCheckSchema);
+const serviceChecksSchema = z.record(z.enum(SERVICE_NAMES), serviceCheckSchema);
 
 const name = z.enum(QUEUE_NAMES);
-const queueDepthSchema: z.ZodType<QueueDepth> = z.discriminatedUnion('state', [
+const queueDepthSchema: Schema<QueueDepth> = z.discriminatedUnion('state', [
   z.object({ name, state: z.literal('read'), size: z.number() }),
   z.object({ name, state: z.literal('notReported') }),
   z.object({ name, state: z.literal('failed'), failure: failureSchema }),

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 export const failureKindSchema = z.enum([
   'timeout',

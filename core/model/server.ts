@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 export const serverSchema = z.object({
   /** A changed endpoint or project gets a new ID, so nothing kept under the old one carries over. */
@@ -6,7 +6,7 @@ export const serverSchema = z.object({
   name: z.string().min(1),
   kind: z.enum(['cloud', 'selfHosted']),
   /** Normalised, ending in /v1. Servers with one endpoint are projects of one installation. */
-  endpoint: z.url(),
+  endpoint: z.string().url(),
   projectId: z.string().min(1),
   /** The key's handle in the vault. */
   keyRef: z.string().min(1),

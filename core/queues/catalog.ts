@@ -67,7 +67,7 @@ export const QUEUES = {
 } satisfies Record<string, QueueFacts>;
 
 export type QueueName = keyof typeof QUEUES;
-export const QUEUE_NAMES = Object.keys(QUEUES) as QueueName[];
+export const QUEUE_NAMES = Object.keys(QUEUES) as [QueueName, ...QueueName[]];
 
 /** One answer about one queue's waiting jobs. */
 export type QueueDepth = { name: QueueName } & (

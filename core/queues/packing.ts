@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { SECOND } from '../model';
 import { splitAtGaps } from './history';
 import type { QueueHistory } from './report';

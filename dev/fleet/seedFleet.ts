@@ -7,7 +7,7 @@ import {
   writeRecordOrNotify,
   type Runtime,
 } from '@midwatch/state';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { seedQueueHistory } from '../queue-history';
 import { endpointOf, readGauge } from '../server';

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import { RECORDED_VERSIONS } from '../fixtures/recordings';
 import { listen } from '../server/listen';

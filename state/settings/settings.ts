@@ -1,5 +1,5 @@
 import { IDLE_TIMEOUTS_MIN } from '@midwatch/core';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { createStore, useStore } from 'zustand';
 import { perRuntime, useRuntime } from '../runtime';
 import { readRecord, wasEverWritten, writeRecordOrNotify } from '../storage';
@@ -8,7 +8,9 @@ const RECORD = 'settings';
 
 const settingsSchema = z.object({
   autoLock: z.boolean(),
-  idleTimeoutMin: z.literal(IDLE_TIMEOUTS_MIN),
+  idleTimeoutMin: z
+    .number()
+    .refine((minutes) => IDLE_TIMEOUTS_MIN.some((offered) => offered === minutes)),
   /** The store's last answer, which stands while the store cannot be reached. */
   isPro: z.boolean(),
   activeServerId: z.string().nullable(),

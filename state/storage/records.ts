@@ -1,17 +1,18 @@
-import * as z from 'zod';
+import type { Schema } from '@midwatch/core';
+import { z } from 'zod/v3';
 import type { Runtime } from '../runtime';
 import { reportStorageTrouble } from './trouble';
 
 const FORMAT_VERSION = 1;
 const SET_ASIDE_SUFFIX = '.unreadable';
 
-const envelopeSchema = z.object({ version: z.int().positive(), state: z.unknown() });
+const envelopeSchema = z.object({ version: z.number().int().positive(), state: z.unknown() });
 
 /** Null if there is no such record or, with a notice, if it cannot be read. */
 export function readRecord<Value>(
   runtime: Runtime,
   name: string,
-  schema: z.ZodType<Value>,
+  schema: Schema<Value>,
 ): Value | null {
   const { storage } = runtime.services;
   const text = storage.getString(name);

@@ -1,6 +1,6 @@
 import { type JsonValue, parseJson } from '@midwatch/core';
 import { Hono } from 'hono';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import {
   allow,
   ApiError,

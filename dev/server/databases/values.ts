@@ -1,5 +1,5 @@
 import type { JsonValue } from '@midwatch/core';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { wireTime } from '../protocol';
 import type { AttributeSeed } from './seed';
 import type { Row } from './store';
@@ -8,9 +8,9 @@ export const INT64_MAX = 9223372036854775807n;
 const SQL_FLOAT_DIGITS = 14;
 
 const FORMATS = {
-  email: { schema: z.email(), name: 'email address' },
-  url: { schema: z.url(), name: 'URL' },
-  ip: { schema: z.union([z.ipv4(), z.ipv6()]), name: 'IP address' },
+  email: { schema: z.string().email(), name: 'email address' },
+  url: { schema: z.string().url(), name: 'URL' },
+  ip: { schema: z.string().ip(), name: 'IP address' },
 };
 
 export function isText(type: string): boolean {

@@ -1,5 +1,5 @@
 import { parseJson, type JsonValue } from '@midwatch/core';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 
 import type { AppContext } from './context';
 import { ApiError, invalidParam, invalidQuery } from './errors';

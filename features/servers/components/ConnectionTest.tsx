@@ -1,4 +1,4 @@
-import { SCOPE_AREAS, type Server, type ServerForm } from '@midwatch/core';
+import { type Schema, SCOPE_AREAS, type Server, type ServerForm } from '@midwatch/core';
 import {
   type ConnectionReport,
   type ScopeFinding,
@@ -11,13 +11,12 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { type ReactNode, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import type { ZodType } from 'zod';
 import { shallow } from 'zustand/shallow';
 import { describeFailure, FailureNotice } from '../../common';
 import { t } from '../strings';
 
 interface ConnectionTestProps {
-  schema: ZodType<ServerForm>;
+  schema: Schema<ServerForm>;
   saved?: Server;
 }
 

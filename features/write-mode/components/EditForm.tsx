@@ -21,7 +21,7 @@ import {
 } from '@midwatch/ui';
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import * as z from 'zod';
+import { z } from 'zod/v3';
 import { DiscardGuard } from '../../common';
 import { mistakeWords, t } from '../strings';
 import { useLeaveWhen } from '../useLeaveWhen';
@@ -43,7 +43,7 @@ export function EditForm({ target, document }: OpenedDocument): ReactNode {
   const changedFields = z
     .string()
     .transform((text) => readDraft(text, document, collection).changed)
-    .nonoptional();
+    .refine((fields) => fields !== undefined);
   const form = useForm({
     defaultValues: { json: original },
     resolver: zodResolver(z.object({ json: changedFields })),
