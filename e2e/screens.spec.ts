@@ -33,6 +33,27 @@ test('a tab that was left is hidden, and the browser’s Back finds Home as it w
   expect(await count.isVisible()).toBe(true);
 });
 
+test('a tab’s inner screens keep the tab bar, which leads out of them', async ({ page }) => {
+  await openApp(page);
+  await storefront(page).click();
+  await page.getByTestId('queue-row').filter({ visible: true }).first().click();
+  await expect(tab(page, 'Health')).toHaveAttribute('aria-selected', 'true');
+  await tab(page, 'Storage').click();
+  await shown(page, /^Invoices$/).click();
+  await expect(tab(page, 'Storage')).toHaveAttribute('aria-selected', 'true');
+  await tab(page, 'Storage').click();
+  await expect(shown(page, /^\d+ buckets$/)).toBeVisible();
+  await button(page, 'Back to Fleet').click();
+
+  // Opened from Home, a queue has no tab under it yet.
+  await button(page, 'Queues').click();
+  await page.getByTestId('queue-row').first().click();
+  await tab(page, 'Health').click();
+  await expect(shown(page, 'Pub/sub')).toBeVisible();
+  await button(page, 'Back to Fleet').click();
+  await expect(page.getByTestId('fleet-count')).toBeVisible();
+});
+
 test.describe('on a small phone in the dark', () => {
   test.use({ viewport: { width: 320, height: 568 }, colorScheme: 'dark' });
 
@@ -65,6 +86,27 @@ test.describe('on a small phone in the dark', () => {
       await inspectSheet(page, title);
       await dismissSheet(page);
     }
+  });
+
+  test('an unknown link and a crashed screen are accessible, and lead home', async ({
+    page,
+    cleanConsole,
+  }) => {
+    await openApp(page, { path: '/nowhere' });
+    await button(page, 'Go to the fleet').waitFor();
+    await expectAccessible(page);
+    await button(page, 'Go to the fleet').click();
+
+    await storefront(page).waitFor();
+    await page.evaluate(() => {
+      Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { value: null });
+    });
+    await storefront(page).click();
+    await expect(shown(page, 'This screen stopped working')).toBeVisible();
+    await expectAccessible(page);
+    await button(page, 'Go to the fleet').click();
+    await expect(storefront(page)).toBeVisible();
+    expect(cleanConsole.splice(0).join()).toContain('format is not a function');
   });
 
   test('a server’s lists and their sheets are accessible', async ({ page }) => {

@@ -111,6 +111,7 @@ test('the delete sheet names its target, and Undo brings it back', async ({ page
   await button(page, 'Changes').click();
   await button(page, 'Undo').click();
   await expect(shown(page, 'Write mode is off')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Turn on').click();
   await expect(shown(page, /^Undone$/)).toBeVisible();
   expect(await stored()).toBe(before);
@@ -154,6 +155,7 @@ test('an edit names its mistakes, and asks before it overwrites', async ({ page,
   await retype(page, '7,', '"Tart",');
   await button(page, 'Save').click();
   await expect(shown(page, 'This document changed since you opened it')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Overwrite').click();
   await expect(button(page, 'Edit')).toBeVisible();
   await expect(shown(page, 'Tart')).toBeVisible();

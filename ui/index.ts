@@ -20,6 +20,7 @@ export { showToast } from './overlays/toast';
 export { BackButton, NavBar, NavBarIcons } from './screen/NavBar';
 export { Screen, ScreenFooter, ScreenTitle, ScrollBody, useContentPadding } from './screen/Screen';
 export { EmptyState, LoadingState } from './screen/states';
+export { Tab, TabBar } from './screen/TabBar';
 export { useRoom } from './screen/useRoom';
 export { Badge, Badged } from './text/Badge';
 export { type Glyph, Icon } from './text/Icon';

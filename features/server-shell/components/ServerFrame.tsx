@@ -1,21 +1,19 @@
-import { BackButton, NavBar, Screen, View } from '@midwatch/ui';
-import type { NativeStackNavigatorProps } from 'expo-router';
+import { BackButton, NavBar, Screen, Tab, TabBar, View } from '@midwatch/ui';
+import { type NativeStackNavigatorProps, router } from 'expo-router';
 import { getFocusedRouteNameFromRoute } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { goBack, useRouteServer } from '../../common';
+import { goBack, routes, useRouteServer } from '../../common';
 import { WriteBanner, WriteModeControls } from '../../write-mode';
 import { t } from '../strings';
-import { TABS } from '../tabs';
+import { tabHolding, TABS, TABS_ROUTE } from '../tabs';
 import { ServerSwitcher } from './ServerSwitcher';
 
 type StackProps = Parameters<NonNullable<NativeStackNavigatorProps['layout']>>[0];
 
-const TABS_ROUTE = '(tabs)';
-
 /**
- * The one header over all of a server's screens. A screen's `title` option labels the way back to
- * it, and `headerShown: false` lets it draw a bar of its own.
+ * The one header and tab bar around all of a server's screens. A screen's `title` option labels the
+ * way back to it, and `headerShown: false` lets it draw a header of its own.
  */
 export function ServerFrame({ state, descriptors, children }: StackProps): ReactNode {
   const server = useRouteServer();
@@ -23,8 +21,11 @@ export function ServerFrame({ state, descriptors, children }: StackProps): React
   const optionsAt = (index: number) => descriptors[state.routes[index]?.key ?? '']?.options;
 
   const tabsRoute = state.routes.find((route) => route.name === TABS_ROUTE);
-  const focusedTab = tabsRoute && getFocusedRouteNameFromRoute(tabsRoute);
-  const tab = TABS.find(({ name }) => name === focusedTab)?.name ?? 'health';
+  const top = state.routes[state.index];
+  const tab =
+    tabHolding(tabsRoute ? getFocusedRouteNameFromRoute(tabsRoute) : top?.name) ?? 'health';
+  const hasTabBar = top === tabsRoute || tabHolding(top?.name) !== undefined;
+  const openTab = top === tabsRoute ? router.navigate : router.dismissTo;
 
   const below = state.routes[state.index - 1];
   const belowTitle =
@@ -32,7 +33,7 @@ export function ServerFrame({ state, descriptors, children }: StackProps): React
 
   return (
     <Screen paddingTop={insets.top}>
-      <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
+      <SafeAreaInsetsContext value={{ ...insets, top: 0, bottom: hasTabBar ? 0 : insets.bottom }}>
         {optionsAt(state.index)?.headerShown !== false && (
           <NavBar
             leading={<BackButton label={below ? belowTitle : t('fleet')} onPress={goBack} />}
@@ -43,6 +44,19 @@ export function ServerFrame({ state, descriptors, children }: StackProps): React
         <WriteBanner server={server} />
         <View flex={1}>{children}</View>
       </SafeAreaInsetsContext>
+      {hasTabBar && (
+        <TabBar>
+          {TABS.map(({ name, icon }) => (
+            <Tab
+              key={name}
+              label={t(name)}
+              icon={icon}
+              selected={name === tab}
+              onPress={() => openTab(routes[name](server.id))}
+            />
+          ))}
+        </TabBar>
+      )}
     </Screen>
   );
 }

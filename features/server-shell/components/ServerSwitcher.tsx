@@ -8,7 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { routes } from '../../common';
 import { ServerStatusBadge } from '../../health';
 import { t } from '../strings';
-import type { TabName } from '../tabs';
+import { type TabName, TABS_ROUTE } from '../tabs';
 
 /** The server's name, which opens a sheet of all servers. A switch stays on the same tab. */
 export function ServerSwitcher({ current, tab }: { current: Server; tab: TabName }): ReactNode {
@@ -23,7 +23,7 @@ export function ServerSwitcher({ current, tab }: { current: Server; tab: TabName
     else if (server.id !== current.id) {
       // The router takes two servers' links for one route, and would only change the tab.
       const serverId = server.id;
-      const params = { serverId, screen: '(tabs)', params: { serverId, screen: tab } };
+      const params = { serverId, screen: TABS_ROUTE, params: { serverId, screen: tab } };
       navigation.dispatch(StackActions.replace(layoutRoute.name, params));
     }
   }

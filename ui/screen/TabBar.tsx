@@ -1,0 +1,61 @@
+import { View } from '@tamagui/core';
+import { type ReactNode, useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Touchable } from '../controls/Touchable';
+import { type Glyph, Icon } from '../text/Icon';
+import { Text } from '../text/Text';
+
+const BAR_HEIGHT = 56;
+
+function onKeyboardChange(listener: () => void): () => void {
+  const subscriptions = (['keyboardDidShow', 'keyboardDidHide'] as const).map((event) =>
+    Keyboard.addListener(event, listener),
+  );
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+/** Stands at the foot of a screen, and makes way for the keyboard. */
+export function TabBar({ children }: { children: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  if (useSyncExternalStore(onKeyboardChange, () => Keyboard.isVisible())) return null;
+  return (
+    <View
+      role="tablist"
+      flexDirection="row"
+      paddingBottom={bottom}
+      borderTopWidth={1}
+      borderColor="line"
+      backgroundColor="card"
+    >
+      {children}
+    </View>
+  );
+}
+
+interface TabProps {
+  label: string;
+  icon: Glyph;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function Tab({ label, icon, selected, onPress }: TabProps): ReactNode {
+  const color = selected ? 'accent' : 'secondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      onPress={onPress}
+      style={{ flex: 1, alignItems: 'center', gap: 3, height: BAR_HEIGHT }}
+      // Five labels fill a phone's width as they are. iOS enlarges one that is held.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+    >
+      <Icon glyph={icon} size={22} color={color} />
+      <Text fontSize={11} color={color} allowFontScaling={false}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
