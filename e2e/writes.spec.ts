@@ -167,3 +167,29 @@ test('an edit names its mistakes, and asks before it overwrites', async ({ page,
   expect(await stored()).toContain('"title":"Pie","qty":9223372036854775807,"price":2.5');
   expect(writes()).toHaveLength(4);
 });
+
+test('a large field stays out of the text and out of the write, until it is brought in', async ({
+  page,
+  serve,
+}) => {
+  const attributes = ['title', 'body'].map((key) => ({ key, type: 'string', size: 100_000 }));
+  const documents = [{ $id: 'i1', title: 'Pie', body: 'Knead. '.repeat(9000) }];
+  const collections = [{ id: 'items', name: 'Items', attributes, documents }];
+  const standIn = createStandIn({
+    project: { databases: createDatabases([{ id: 'shop', name: 'Shop', collections }]) },
+  });
+  const sent = () => standIn.requests.flatMap(({ body }) => (body ? JSON.parse(body).data : []));
+  await openApp(page, { servers: [await serve(standIn)], tier: 'pro', path: DOCUMENT });
+  await turnOn(page);
+  await button(page, 'Edit').click();
+  await expect(page.getByLabel('Document JSON')).toHaveValue('{\n  "title": "Pie"\n}');
+  await expectAccessible(page);
+  await retype(page, 'Pie', 'Tart');
+  await button(page, 'Save').click();
+
+  await button(page, 'Edit').click();
+  await button(page, 'Edit body too').click();
+  await retype(page, 'Knead', 'Bake');
+  await button(page, 'Save').click();
+  await expect.poll(sent).toEqual([{ title: 'Tart' }, { body: `Bake. ${'Knead. '.repeat(8999)}` }]);
+});

@@ -13,7 +13,12 @@ type Draft =
   { changed: JsonObject; mistake?: undefined } | { changed?: undefined; mistake: DraftMistake };
 
 /** The fields that the edited text changes, or the first reason why it cannot be saved. */
-export function readDraft(text: string, opened: StoredDocument, collection: Collection): Draft {
+export function readDraft(
+  text: string,
+  opened: StoredDocument,
+  collection: Collection,
+  leftOut: readonly string[] = [],
+): Draft {
   let typed: JsonValue;
   try {
     // Unlike the engine's parser, this one refuses a key that is given two values.
@@ -24,7 +29,9 @@ export function readDraft(text: string, opened: StoredDocument, collection: Coll
   }
   if (!isJsonObject(typed)) return { mistake: { kind: 'notAnObject' } };
 
-  const removed = Object.keys(opened.data).find((key) => !Object.hasOwn(typed, key));
+  const removed = Object.keys(opened.data).find(
+    (key) => !Object.hasOwn(typed, key) && !leftOut.includes(key),
+  );
   if (removed !== undefined) return { mistake: { kind: 'removed', key: removed } };
 
   const changed = fieldsToSend(collection, typed, {

@@ -1,3 +1,4 @@
+export { firstDraft, type LeftOutField, withFieldInDraft } from './bulkyFields';
 export { type FieldEdit, reviewEdit } from './cautions';
 export {
   alteredKeys,

@@ -16,6 +16,12 @@ export const t = defineStrings('writeMode', {
   changedFields_one: '{{count}} changed field',
   changedFields_other: '{{count}} changed fields',
   editHint: 'Each field that you change is listed here, and only those are sent.',
+  leftOut: 'Large fields',
+  leftOutNote_one: 'One large field is listed under the text. Saving leaves it as it is.',
+  leftOutNote_other:
+    '{{count}} large fields are listed under the text. Saving leaves them as they are.',
+  bringIn: 'Edit {{key}} too',
+  characters: '{{length, number}} characters',
   nothingChanged: 'No field differs yet',
   notSaved: 'Not sent. The mistake is named under the text.',
   old: 'Old',

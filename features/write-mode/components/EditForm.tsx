@@ -1,14 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  alteredKeys,
-  fieldsToSend,
-  readDraft,
-  reviewEdit,
-  type StoredDocument,
-  stringifyJson,
-} from '@midwatch/core';
+import { alteredKeys, fieldsToSend, reviewEdit, type StoredDocument } from '@midwatch/core';
 import { type OpenedDocument, saveEdit, useRuntime, useWriteMode } from '@midwatch/state';
 import {
+  ActionRow,
   Button,
   Field,
   Footnote,
@@ -19,11 +12,10 @@ import {
   Section,
   showToast,
 } from '@midwatch/ui';
-import { type ReactNode, useDeferredValue, useMemo } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod/v3';
+import type { ReactNode } from 'react';
 import { DiscardGuard } from '../../common';
 import { mistakeWords, t } from '../strings';
+import { useDraft } from '../useDraft';
 import { useLeaveWhen } from '../useLeaveWhen';
 import { useWrite } from '../useWrite';
 import { FieldEditRows } from './FieldEditRows';
@@ -39,28 +31,14 @@ export function EditForm({ target, document }: OpenedDocument): ReactNode {
   const write = useWrite(target.serverId);
   const saved = write.outcome?.kind === 'done';
 
-  const original = useMemo(() => stringifyJson(document.data, 2), [document]);
-  const changedFields = z
-    .string()
-    .transform((text) => readDraft(text, document, collection).changed)
-    .refine((fields) => fields !== undefined);
-  const form = useForm({
-    defaultValues: { json: original },
-    resolver: zodResolver(z.object({ json: changedFields })),
-    reValidateMode: 'onSubmit',
-  });
-  const { onChange, ...input } = useController({ name: 'json', control: form.control }).field;
-
-  // A large document is checked between keystrokes, not during them.
-  const text = useDeferredValue(input.value);
-  const { changed = {}, mistake } = useMemo(
-    () => readDraft(text, document, collection),
-    [text, document, collection],
-  );
+  const draft = useDraft(document, collection);
+  const { onChange, ...input } = draft.input;
+  const { changed = {}, mistake } = draft.reading;
+  const leftOut = draft.leftOut.filter(({ key }) => !Object.hasOwn(changed, key));
   const edits = reviewEdit(collection, document.data, changed);
 
   const saveOver = (seen: StoredDocument): Promise<void> =>
-    form.handleSubmit(
+    draft.handleSubmit(
       async ({ json }) => {
         if (Object.keys(json).length === 0) return showToast(t('nothingChanged'), 'error');
         const outcome = await write.run((signal) =>
@@ -79,6 +57,7 @@ export function EditForm({ target, document }: OpenedDocument): ReactNode {
     <>
       <ScrollBody>
         <ScreenTitle title={document.id} subtitle={t('editing', { collection: collection.name })} />
+        {leftOut.length > 0 && <Footnote text={t('leftOutNote', { count: leftOut.length })} />}
         <Group>
           <Field
             {...input}
@@ -101,6 +80,18 @@ export function EditForm({ target, document }: OpenedDocument): ReactNode {
         ) : (
           <Footnote text={t('editHint')} />
         )}
+        {leftOut.length > 0 && (
+          <Section title={t('leftOut')}>
+            {leftOut.map(({ key, length }) => (
+              <ActionRow
+                key={key}
+                title={t('bringIn', { key })}
+                subtitle={t('characters', { length })}
+                onPress={() => draft.bringIn(key)}
+              />
+            ))}
+          </Section>
+        )}
       </ScrollBody>
       <ScreenFooter>
         <OutcomeNotice outcome={isOn ? write.outcome : { kind: 'blocked', block: 'off' }} />
@@ -114,7 +105,7 @@ export function EditForm({ target, document }: OpenedDocument): ReactNode {
         onOverwrite={saveOver}
         onClose={write.dismiss}
       />
-      <DiscardGuard unsaved={input.value !== original && !saved} />
+      <DiscardGuard unsaved={draft.isEdited && !saved} />
     </>
   );
 }
