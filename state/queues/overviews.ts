@@ -8,6 +8,7 @@ import {
   surveyQueues,
 } from '@midwatch/core';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { shallow } from 'zustand/shallow';
 import { snapshotOf, verdictOf } from '../health';
 import { AGEING_STEP_MS } from '../health/cache';
 import { perRuntime, type Runtime } from '../runtime';
@@ -17,7 +18,7 @@ import { cachedHistories } from './history';
 const latestOverviewsOf = perRuntime(
   () => new WeakMap<Server, { inputs: unknown[]; overview: QueueOverview }>(),
 );
-const latestFleetOf = perRuntime((): { groups?: FleetQueueGroups } => ({}));
+const latestFleetOf = perRuntime((): { inputs?: unknown[]; groups?: FleetQueueGroups } => ({}));
 
 /** From the cache alone. It is the same object for as long as it says the same. */
 export function queueOverviewOf(runtime: Runtime, server: Server, now: number): QueueOverview {
@@ -27,7 +28,7 @@ export function queueOverviewOf(runtime: Runtime, server: Server, now: number): 
   const inputs = [snapshot, histories, stale, Math.floor(now / AGEING_STEP_MS)];
 
   const latest = latestOverviewsOf(runtime).get(server);
-  if (latest?.inputs.every((input, index) => input === inputs[index])) return latest.overview;
+  if (latest && shallow(latest.inputs, inputs)) return latest.overview;
   const overview = replaceEqualDeep(
     latest?.overview,
     surveyQueues(snapshot, server.kind, histories ?? {}, { now, stale }),
@@ -43,11 +44,11 @@ export function hasQueueNote(runtime: Runtime, server: Server, now: number): boo
 
 export function fleetQueuesOf(runtime: Runtime, now: number): FleetQueueGroups {
   const latest = latestFleetOf(runtime);
-  latest.groups = replaceEqualDeep(
-    latest.groups,
-    groupFleetQueues(serversOf(runtime).getState(), (server) =>
-      queueOverviewOf(runtime, server, now),
-    ),
-  );
+  const servers = serversOf(runtime).getState();
+  const overviewOf = (server: Server): QueueOverview => queueOverviewOf(runtime, server, now);
+  const inputs = [servers, ...servers.map(overviewOf)];
+  if (latest.groups && shallow(latest.inputs, inputs)) return latest.groups;
+  latest.inputs = inputs;
+  latest.groups = groupFleetQueues(servers, overviewOf);
   return latest.groups;
 }

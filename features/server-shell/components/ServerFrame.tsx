@@ -1,7 +1,7 @@
 import { BackButton, NavBar, Screen, Tab, TabBar, View } from '@midwatch/ui';
 import { type NativeStackNavigatorProps, router } from 'expo-router';
 import { getFocusedRouteNameFromRoute } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack, routes, useRouteServer } from '../../common';
 import { WriteBanner, WriteModeControls } from '../../write-mode';
@@ -26,6 +26,10 @@ export function ServerFrame({ state, descriptors, children }: StackProps): React
     tabHolding(tabsRoute ? getFocusedRouteNameFromRoute(tabsRoute) : top?.name) ?? 'health';
   const hasTabBar = top === tabsRoute || tabHolding(top?.name) !== undefined;
   const openTab = top === tabsRoute ? router.navigate : router.dismissTo;
+  const { left, right } = insets;
+  const bottom = hasTabBar ? 0 : insets.bottom;
+  // A new value would redraw every list under the frame, at each step between screens.
+  const innerInsets = useMemo(() => ({ top: 0, left, right, bottom }), [left, right, bottom]);
 
   const below = state.routes[state.index - 1];
   const belowTitle =
@@ -33,7 +37,7 @@ export function ServerFrame({ state, descriptors, children }: StackProps): React
 
   return (
     <Screen paddingTop={insets.top}>
-      <SafeAreaInsetsContext value={{ ...insets, top: 0, bottom: hasTabBar ? 0 : insets.bottom }}>
+      <SafeAreaInsetsContext value={innerInsets}>
         {optionsAt(state.index)?.headerShown !== false && (
           <NavBar
             leading={<BackButton label={below ? belowTitle : t('fleet')} onPress={goBack} />}
