@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-interface SavedServer {
+export interface SavedServer {
   name: string;
   endpoint: string;
   projectId: string;
