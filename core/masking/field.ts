@@ -8,7 +8,7 @@ import { behind, matchesAt } from './scan';
  * - list: in a printed map, a record or a string of its own.
  * - prose: after other words.
  */
-export type Place = 'line' | 'query' | 'list' | 'prose';
+type Place = 'line' | 'query' | 'list' | 'prose';
 
 /** A name that may have a secret after it. */
 export interface Field {

@@ -1,2 +1,2 @@
-export { type Masked, type MaskedText, maskSecrets, maskText } from './mask';
+export { type MaskedText, maskSecrets, maskText } from './mask';
 export { MASK } from './scan';

@@ -13,7 +13,7 @@ declare const masked: unique symbol;
 /** Text that has been through the masker. Nothing else makes one. */
 export type MaskedText = string & { readonly [masked]: true };
 
-export interface Masked {
+interface Masked {
   text: MaskedText;
   /** How many secrets were replaced. */
   count: number;

@@ -4,7 +4,7 @@ import { BLOCK, BLOCK_LENGTH, loadBlock, wipeBlock } from './block';
 // and has one window for where it stands at an even index and one for an odd. Patterns take several
 // times as long on real logs: the cues' letters are too common for the engine to skip ahead.
 
-export interface Cued {
+interface Cued {
   /** ASCII text, three characters or longer, that matches in any case. */
   cue: string;
 }

@@ -14,6 +14,7 @@ const TYPE_LABELS = {
   varExport: /(?:array |\(object\) array|bless)(?=\()/,
   node: /(?:Map|Set|Uint8Array)\(\d{1,9}\) |\[Object: null prototype\] |<ref \*\d{1,4}> /,
   go: /\[\](?:string|byte|uint8)|map\[string\](?:string|interface \{\})|map(?=\[)/,
+  goSpew: /\([\w.*[\]]{1,60}\)(?:\(0x[\da-f]{1,16}\)\(| )\(len=\d{1,9}(?: cap=\d{1,9})?\) /,
   python: /(?:defaultdict|dict_values|deque|frozenset|mappingproxy|namespace|UUID)(?=\()/,
   ruby: /#(?=<)/,
   wrapper: /(?:Optional|Some|SecretStr|String|bytearray)\(b?(?=["'\\])|Optional(?=\[)/,

@@ -105,6 +105,9 @@ export const LAYOUTS: Record<string, string[]> = {
   go: [
     '&http.Cookie{Name:"sid", Value:"§", Path:"/"}',
     'map[password:§ user:ana]',
+    '(main.Config) {\n Password: (string) (len=10) "§",\n DB: (int) 4\n}',
+    ' Token: (*string)(0xc000014250)((len=10) "§"),',
+    ' (string) (len=6) "Cookie": ([]string) (len=1 cap=1) {«\n  (string) (len=9) "a=§"\n »}',
     'map[Cookie:[«a=§; b=§»] Host:[a.test]]',
     '&{User:ana Token:§}',
     '{Password:«§ §» Port:1}',
@@ -248,6 +251,7 @@ export const LAYOUTS: Record<string, string[]> = {
 };
 
 export const HARMLESS = [
+  'Successfully installed tiktoken-0.7.0 urllib3-2.2.1',
   'GET /shop?code=SUMMER25 and /e?code=ERR_HTTP2_PING&status_code=404',
   'mongodb://a:27017,b:27017/shop?appName=ana@example.com',
   'http://localhost:3000/users/ana@example.com https://cdn.test:443/react@18.2.0/index.js',

@@ -23,12 +23,7 @@ const SHOP = {
   ],
 };
 
-beforeEach(() =>
-  jest.useFakeTimers({
-    advanceTimers: 1,
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  }),
-);
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
 afterEach(() => jest.useRealTimers());
 
 const set = (runtime, ...steps) => steps.forEach((step) => settingsOf(runtime).setState(step));
