@@ -120,16 +120,17 @@ async function findOutWhatHappened(
   failure: Failure,
 ): Promise<WriteOutcome> {
   const refused = isRefusedWrite(failure);
-  const current =
-    !refused || mayRefuseRepeat(failure)
-      ? await readAndSettle(runtime, server, pending.target).catch(() => undefined)
-      : undefined;
+  const mayHaveLanded = !refused || mayRefuseRepeat(failure);
+  const current = mayHaveLanded
+    ? await readAndSettle(runtime, server, pending.target).catch(() => undefined)
+    : undefined;
 
   const change = latest(runtime, pending);
   if (change.status === (pending.status === 'unconfirmed' ? 'applied' : 'undone')) {
     return { kind: 'done', change };
   }
-  if (!refused) return { kind: current === undefined ? 'unconfirmed' : 'notApplied', failure };
+  if (mayHaveLanded && current === undefined) return { kind: 'unconfirmed', failure };
+  if (!refused) return { kind: 'notApplied', failure };
 
   updateChanges(runtime, (changes) => withdrawWrite(changes, pending));
   return current && failure.kind === 'conflict'

@@ -23,7 +23,12 @@ const SHOP = {
   ],
 };
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
+beforeEach(() =>
+  jest.useFakeTimers({
+    advanceTimers: 1,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  }),
+);
 afterEach(() => jest.useRealTimers());
 
 const set = (runtime, ...steps) => steps.forEach((step) => settingsOf(runtime).setState(step));

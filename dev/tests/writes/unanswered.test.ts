@@ -62,6 +62,22 @@ describe.each(Object.entries(WRITES))('%s', (_name, write) => {
     expect((await operator.read('items/i1')).data.qty).toBe(5);
   });
 
+  test('that is delivered twice, and then cannot be read back, can still be undone', async () => {
+    const { state, fetch } = operator.standIn;
+    state.fault = (request) => {
+      if (!isWrite(request)) return null;
+      state.fault = (next) => (isWrite(next) ? null : 'reset');
+      void fetch(request.url, request);
+      return null;
+    };
+    expect((await write(operator)).kind).toBe('unconfirmed');
+
+    state.fault = null;
+    await settleChanges(operator.runtime, operator.server);
+    await operator.undo();
+    expect((await operator.read('items/i1')).data.qty).toBe(5);
+  });
+
   test('that the network delivers twice is kept, though the second copy is refused', async () => {
     const { state, fetch } = operator.standIn;
     state.fault = (request) => {
