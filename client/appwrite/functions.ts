@@ -1,4 +1,4 @@
-import { type Execution, type ServerFunction, TOTAL_CAP } from '@midwatch/core';
+import { type Execution, failureOf, type ServerFunction, TOTAL_CAP } from '@midwatch/core';
 import { z } from 'zod/v3';
 import type { ExecutionFilter, ServerReader } from '../ServerClient';
 import type { Api } from './api';
@@ -7,6 +7,8 @@ import { type ApiRequest, limitTo, orderBy, type Query, skip, where } from './re
 import { instant, optionalText } from './wire';
 
 const LONGEST_TIMEOUT_SEC = 900;
+/** A longer reply holds a run from past the cap, which tells the count without being downloaded. */
+const COUNT_BYTES = 4096;
 
 const functionList = listOf(
   'functions',
@@ -69,7 +71,13 @@ export function functionCalls(
 
     async countExecutions(filter, options) {
       const pastTheEnd = executionsRequest(filter, limitTo(1), skip(TOTAL_CAP));
-      return (await api.read(pastTheEnd, executionList, options)).total;
+      try {
+        return (await api.read(pastTheEnd, executionList, { ...options, maxBytes: COUNT_BYTES }))
+          .total;
+      } catch (error) {
+        if (failureOf(error).kind === 'tooLarge') return TOTAL_CAP;
+        throw error;
+      }
     },
 
     async listExecutions(filter, options) {

@@ -26,7 +26,9 @@ export function fetchAdapter(fetch: Fetch, sentHeaders: Record<string, string>):
       credentials: 'omit',
     });
     const { status, statusText, headers } = response;
-    const data = await readText(response, headers, config.maxContentLength ?? MAX_REPLY_BYTES);
+    // A caller's limit is for what it asked for. An error page must still be read as one.
+    const maxBytes = (status < 300 && config.maxContentLength) || MAX_REPLY_BYTES;
+    const data = await readText(response, headers, maxBytes);
     const wanted: ReplyHeaders = {};
     for (const name of WANTED_HEADERS) {
       const value = headers.get(name);

@@ -1,13 +1,14 @@
 import { type Failure, failureOf, type Page } from '@midwatch/core';
 import {
   clientFor,
+  keepFirstPages,
   mayAsk,
   type PageOptions,
   presenceOf,
   type ServerReader,
   useRuntime,
 } from '@midwatch/state';
-import { type InfiniteData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import { type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useRouteServer } from './routeServer';
 
@@ -61,11 +62,7 @@ export function usePages<Item extends { id: string }>(
     isFetching: query.isFetching,
     refetch: async () => {
       if (!mayAsk(presenceOf(runtime).getState())) return;
-      runtime.queryClient.setQueryData<InfiniteData<Page<Item>>>(
-        queryKey,
-        (data) =>
-          data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
-      );
+      keepFirstPages(runtime, { queryKey });
       await query.refetch();
     },
     nextPageFailure:

@@ -1,4 +1,5 @@
 export { applyFilter, filterAt, type FilterPlace, type KeptFilter, useFilter } from './filters';
+export { keepFirstPages } from './pages';
 export {
   collectionQuery,
   databaseQuery,

@@ -6,7 +6,13 @@ import {
   SECOND,
   type Server,
 } from '@midwatch/core';
-import { QueryObserver, type QueryObserverOptions, type QueryState } from '@tanstack/react-query';
+import {
+  type QueryFilters,
+  QueryObserver,
+  type QueryObserverOptions,
+  type QueryState,
+} from '@tanstack/react-query';
+import { keepFirstPages } from '../browse/pages';
 import { mayAsk, presenceOf, type Runtime } from '../runtime';
 import { findServer, serversOf } from '../servers';
 import { BACKGROUND_CHECK, dropBackgroundChecks, isChecking, roundKey } from './background';
@@ -129,9 +135,8 @@ export async function renewHealth(runtime: Runtime, server: Server): Promise<voi
 export async function refreshServers(runtime: Runtime, servers: readonly Server[]): Promise<void> {
   const rounds = servers.map((server) => renewHealth(runtime, server));
   const owners = new Set(servers.flatMap(({ id, endpoint }) => [id, endpoint]));
-  void runtime.queryClient.invalidateQueries(
-    { predicate: ({ queryKey }) => owners.has(ownerOf(queryKey)) },
-    { cancelRefetch: false },
-  );
+  const theirs: QueryFilters = { predicate: ({ queryKey }) => owners.has(ownerOf(queryKey)) };
+  keepFirstPages(runtime, theirs);
+  void runtime.queryClient.invalidateQueries(theirs, { cancelRefetch: false });
   await Promise.all(rounds);
 }

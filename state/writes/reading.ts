@@ -8,10 +8,13 @@ import {
   targetName,
   type WriteTarget,
 } from '@midwatch/core';
-import { documentsKey } from '../browse';
+import { documentsKey, keepFirstPages } from '../browse';
 import { perRuntime, type Runtime } from '../runtime';
 import { clientFor } from '../servers';
 import { changesOf, updateChanges } from './changes';
+
+/** Enough for most lists to keep their place after a write. */
+const PAGES_RENEWED = 4;
 
 const busyTargetsOf = perRuntime(() => new Set<string>());
 
@@ -47,7 +50,9 @@ function nullIfGone(error: unknown): null {
 }
 
 export function renewBrowsed(runtime: Runtime, server: Server): void {
-  void runtime.queryClient.invalidateQueries({ queryKey: documentsKey(server.id) });
+  const browsed = { queryKey: documentsKey(server.id) };
+  keepFirstPages(runtime, browsed, PAGES_RENEWED);
+  void runtime.queryClient.invalidateQueries(browsed);
 }
 
 function unsettledTargets(runtime: Runtime, server: Server): Map<string, WriteTarget> {

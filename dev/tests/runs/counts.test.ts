@@ -119,3 +119,23 @@ test.each([
   });
   expect(asked).toHaveLength(requests);
 });
+
+test('a count past the cap leaves the run in its reply unread', async () => {
+  const runs = badDeploy({ count: 5001 });
+  const { runtime, server } = await oneServer([makeFunction('f', { runs })]);
+  const parse = jest.spyOn(JSON, 'parse');
+  const { functions } = await readRunCounts(runtime, server);
+  const longest = Math.max(...parse.mock.calls.map(([text]) => text.length));
+  parse.mockRestore();
+  expect(totalRuns(functions, 'failed')).toEqual({ count: 5000, atLeast: true });
+  expect(longest).toBeLessThan(5000);
+});
+
+test('a server that fails every count with a long error page is soon left alone', async () => {
+  const page = { status: 502, body: '<html>'.padEnd(20_000) };
+  const fault = ({ path }) => (path.endsWith('/executions') ? page : null);
+  const { runtime, server } = await oneServer(quietFunctions(40), { fault });
+  const counts = await readRunCounts(runtime, server);
+  expect(whyNothingCounted(counts).kind).toBe('serverError');
+  expect(counts.requests).toBeLessThanOrEqual(6);
+});
