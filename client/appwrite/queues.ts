@@ -121,7 +121,8 @@ async function readSize(
     if (othersAnswer && !hasRoute.has(route)) hasRoute.set(route, false);
     return null;
   }
-  if (answer.failure?.kind === 'routeMissing') return null;
+  // A proxy may hide a route, but one that has answered before is failing.
+  if (answer.failure?.kind === 'routeMissing' && !hasRoute.get(route)) return null;
 
   const size =
     answer.errorType === 'health_queue_size_exceeded'

@@ -3,7 +3,7 @@ import { isTimeCheckSafe } from './schedule';
 import type { Snapshot } from './snapshot';
 
 const CERTIFICATE_WARNING_DAYS = 14;
-const DRIFT_LIMIT_SEC = 30;
+export const DRIFT_LIMIT_SEC = 30;
 
 export interface Countdown {
   daysLeft: number;

@@ -1,5 +1,6 @@
 import { type Failure, MINUTE, type ServerKind, SERVICE_NAMES, type ServiceName } from '../model';
 import { BACKLOG_LIMIT, type QueueDepth } from '../queues/catalog';
+import { DRIFT_LIMIT_SEC } from './measures';
 import { pauseLeftMs } from './schedule';
 import { findingOf, isNoReply, isShutOut, noServiceAnswers } from './services';
 import type { ServiceCheck, Snapshot } from './snapshot';
@@ -60,12 +61,27 @@ export function withRound(snapshot: Snapshot, round: Round, now: number): Snapsh
   return {
     ...snapshot,
     ...round,
+    ...(clockHasJumped(snapshot, round) && withoutMeasuredDrift(snapshot)),
+    // Kept through an outage, as a restart is when a clock is likeliest to jump.
+    ...(isShutOut(round) && { behindPhoneSec: snapshot.behindPhoneSec }),
     services,
     checkedAt: now,
     lastAnswered: noServiceAnswers(services) ? snapshot.lastAnswered : { at: now, services },
     certificate: replaced ? null : certificate,
     pause: pauseLeftMs(snapshot, now) > 0 ? snapshot.pause : null,
   };
+}
+
+function clockHasJumped(
+  { behindPhoneSec: before }: Snapshot,
+  { behindPhoneSec: now }: Round,
+): boolean {
+  return Math.abs((now ?? NaN) - (before ?? NaN)) > DRIFT_LIMIT_SEC;
+}
+
+/** The Date header then stands in, and a new check is due, unless the last one hung. */
+function withoutMeasuredDrift({ timeCheck }: Snapshot): Pick<Snapshot, 'driftSec' | 'timeCheck'> {
+  return { driftSec: null, timeCheck: timeCheck?.failure ? timeCheck : null };
 }
 
 /** Whether the server itself named this certificate after its end, as behind a CDN it may. */

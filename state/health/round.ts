@@ -40,6 +40,8 @@ export async function checkServer(
   const client = clientFor(runtime, server);
   const options: CallOptions = { lane: 'services', signal };
   const round: Round = { services: {}, api: null, behindPhoneSec: null };
+  const startedAt = Date.now();
+  let turn: Promise<void> | undefined;
   let queuesRead: Promise<boolean> | undefined;
   let rateLimited = false;
 
@@ -61,8 +63,10 @@ export async function checkServer(
   }
 
   async function readQueues(): Promise<boolean> {
-    await nextTurn(runtime);
-    return !rateLimited && !signal.aborted && checkQueues(runtime, server, queuesMaxAgeMs);
+    await (turn = nextTurn(runtime));
+    // What another project of the host has read since this round began is new enough for it.
+    const maxAgeMs = Math.max(queuesMaxAgeMs, Date.now() - startedAt);
+    return !rateLimited && !signal.aborted && checkQueues(runtime, server, maxAgeMs);
   }
 
   const services = SERVICE_NAMES.map(async (name) => {
@@ -97,8 +101,9 @@ export async function checkServer(
     const reachable = !failure || !isNoReply(failure);
     update((known) => ({ ...known, reachable, version: version ?? known.version }));
     // In line behind the queues.
-    await nextTurn(runtime);
-    if (passed && !signal.aborted) await runSlowChecks(runtime, server, { requested, version });
+    await turn;
+    if (!passed || signal.aborted) return;
+    await runSlowChecks(runtime, server, { requestedAt: requested ? startedAt : null, version });
   });
 
   if (rateLimited || (await queuesRead) === false) return;

@@ -32,13 +32,17 @@ async function runSlowCheck<Value>(
     const { value, failure } = await outcomeOf(
       unlessHidden(runtime, server, name, () => ask({ lane, signal })),
     );
-    if (signal.aborted || !findServer(runtime, server.id)) return false;
+    if ((signal.aborted && lane) || !findServer(runtime, server.id)) return false;
     if (failure) noteIfHidden(runtime, server, name, failure);
     if (failure?.kind === 'rateLimited') {
       pauseChecks(runtime, server, failure);
       return false;
     }
-    const attempt = { at: Date.now(), failure };
+    // One that the user asked for has left at once, and may hold a worker although it was dropped.
+    const attempt: CheckAttempt = {
+      at: Date.now(),
+      failure: failure?.kind === 'cancelled' ? { kind: 'timeout' } : failure,
+    };
     for (const { id } of projectsBeside(runtime, server)) {
       updateSnapshot(runtime, id, (known) => ({ ...known, ...note(attempt, value, known) }));
     }
@@ -73,10 +77,11 @@ export function measureDrift(runtime: Runtime, server: Server, lane?: Lane): Pro
 export async function runSlowChecks(
   runtime: Runtime,
   server: Server,
-  { requested, version }: { requested: boolean; version: string | null },
+  { requestedAt, version }: { requestedAt: number | null; version: string | null },
 ): Promise<void> {
   const { certificateCheck, timeCheck } = snapshotOf(runtime, server.id);
-  const isDue = (last: CheckAttempt | null): boolean => isSlowCheckDue(last, requested, Date.now());
+  const isDue = (last: CheckAttempt | null): boolean =>
+    isSlowCheckDue(last, requestedAt !== null && (last?.at ?? 0) <= requestedAt, Date.now());
   const checks = [];
   if (isDue(certificateCheck)) checks.push(checkCertificate(runtime, server));
   if (isDue(timeCheck) && isTimeCheckSafe(version))

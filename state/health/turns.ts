@@ -1,13 +1,18 @@
 import { perRuntime, type Runtime } from '../runtime';
 
-const lineOf = perRuntime(() => ({ last: Promise.resolve() }));
+/** About twice the time that it takes to send one server's requests. */
+const TURN_MS = 4;
+
+const lineOf = perRuntime(() => ({ freeAt: 0 }));
 
 /**
- * Resolves in a task of its own, after those who asked earlier. Replies that have arrived are read
- * between two turns, so one server's bad news never waits for the rest of a fleet's requests to leave.
+ * Spaces out the servers that ask at the same moment. Replies are read in the gaps, so that one
+ * server's bad news does not wait for the rest of a fleet's requests to leave.
  */
-export function nextTurn(runtime: Runtime): Promise<void> {
+export async function nextTurn(runtime: Runtime): Promise<void> {
   const line = lineOf(runtime);
-  line.last = line.last.then(() => new Promise((resolve) => setTimeout(resolve)));
-  return line.last;
+  const now = performance.now();
+  const waitMs = Math.max(line.freeAt - now, 0);
+  line.freeAt = now + waitMs + TURN_MS;
+  if (waitMs > 0) await new Promise((resolve) => setTimeout(resolve, waitMs));
 }

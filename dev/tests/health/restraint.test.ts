@@ -1,15 +1,18 @@
-import { HOUR, MINUTE, SECOND } from '@midwatch/core';
+import { HOUR, isSlowCheckDue, MINUTE, SECOND } from '@midwatch/core';
 import {
   BACKGROUND_CHECK,
   clientFor,
   measureDrift,
+  refreshServers,
   removeServer,
   renewHealth,
   sampleQueues,
   serverKey,
+  serversOf,
   updatePresence,
   watchServerClosely,
 } from '@midwatch/state';
+import { InfiniteQueryObserver } from '@tanstack/react-query';
 import { createFleet, on, pass, START, watchOne } from './fleet';
 
 const DB = /health\/db/;
@@ -166,6 +169,14 @@ describe('the time and certificate checks', () => {
     expect([shop.asked(/time/), shop.snapshot().driftSec]).toEqual([1, 12]);
   });
 
+  test('a measurement that is dropped while it hangs counts as hung', async () => {
+    const shop = await watchOne({ version: '1.8.1', ntp: 'silent' });
+    void measureDrift(shop.runtime, shop.server);
+    await pass(SECOND);
+    await leaveFor(shop, SECOND);
+    expect(isSlowCheckDue(shop.snapshot().timeCheck, true, Date.now())).toBe(false);
+  });
+
   test('a server that no longer tells its version is sent no time check', async () => {
     const shop = await watchOne();
     shop.standIn.state.fault = on(/version/, 'reset');
@@ -242,6 +253,37 @@ describe('a host', () => {
     expect(kinds.slice(-3)).toEqual(['queue', 'certificate', 'time']);
   });
 
+  test('is asked once in a refresh, however far apart in the fleet its projects stand', async () => {
+    const fleet = createFleet({ delayMs: 2 });
+    const first = await fleet.add('shop.test');
+    for (let count = 0; count < 20; count += 1) await fleet.add(`other${count}.test`);
+    first.standIn.state.projects.second = first.standIn.project;
+    await fleet.save(first.standIn, { projectId: 'second' });
+    await fleet.watch(SECOND);
+    void refreshServers(fleet.runtime, serversOf(fleet.runtime).getState());
+    await pass(SECOND);
+    expect([MAILS, /health\/certificate/, /time/].map((route) => first.asked(route))).toEqual([
+      2, 2, 2,
+    ]);
+  });
+
+  test('is asked in a refresh for only the first page of a long list', async () => {
+    const shop = await watchOne();
+    const readPage = jest.fn(({ pageParam }) => pageParam);
+    const list = new InfiniteQueryObserver(shop.runtime.queryClient, {
+      queryKey: serverKey(shop.server.id, 'users'),
+      queryFn: readPage,
+      initialPageParam: 1,
+      getNextPageParam: (page) => page + 1,
+    });
+    const close = list.subscribe(() => {});
+    for (let page = 0; page < 20; page += 1) await list.fetchNextPage();
+    readPage.mockClear();
+    await shop.refresh();
+    expect(readPage).toHaveBeenCalledTimes(1);
+    close();
+  });
+
   test('is found Down before the queues of a whole fleet have been asked for', async () => {
     const fleet = createFleet({ delayMs: 100 });
     const others = [];
@@ -314,7 +356,7 @@ describe('the projects of one installation', () => {
     expect([first.says(), second.says()]).toEqual(['degraded: backlog', 'degraded: backlog']);
   });
 
-  test('all follow a sample, but not a 404 that no service check backs', async () => {
+  test('all follow a sample, and a proxy’s 404 does not end a backlog', async () => {
     const { fleet, first, second } = await twoProjects();
     await fleet.watch(SECOND);
     const sample = async (change) => {
@@ -324,10 +366,7 @@ describe('the projects of one installation', () => {
       return [first.verdict().status, second.verdict().status];
     };
     expect(await sample({ queues: { mails: 1000 } })).toEqual(['degraded', 'degraded']);
-    expect(await sample({ fault: { status: 404, body: 'gone' } })).toEqual([
-      'degraded',
-      'degraded',
-    ]);
+    expect(await sample({ fault: { status: 404, body: 'gone' } })).toEqual(['unknown', 'unknown']);
     expect(await sample({ queues: { mails: 9 }, fault: null })).toEqual(['healthy', 'healthy']);
   });
 });

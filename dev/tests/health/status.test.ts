@@ -252,3 +252,24 @@ test.each([
   expect([shop.says(), drift.against]).toEqual(['degraded: drift', against]);
   expect(Math.abs(drift.seconds - options.driftSec)).toBeLessThanOrEqual(1);
 });
+
+test('a backlog does not turn Healthy when Appwrite dies behind its proxy in mid-round', async () => {
+  const shop = await watchOne({ queues: { mails: 4000 } });
+  shop.standIn.state.fault = on(/mails/, PROXY_404);
+  await shop.refresh();
+  expect(shop.says()).toBe('unknown: queuesUnreadable');
+});
+
+test.each([null, 'reset'])(
+  'a clock that jumps shows in the next round, after a fault of %s',
+  async (fault) => {
+    const shop = await watchOne();
+    shop.standIn.state.fault = fault;
+    await pass(MINUTE + SECOND);
+    Object.assign(shop.standIn.state, { fault: null, driftSec: 600 });
+    await pass(MINUTE);
+    expect(shop.says()).toBe('degraded: drift');
+    await pass(3 * MINUTE);
+    expect([clockDrift(shop.snapshot()).seconds, shop.asked(/time/)]).toEqual([600, 2]);
+  },
+);
