@@ -48,6 +48,9 @@ test('a console link and plain HTTP become offers, and typed text is not lost un
 
   await endpoint.fill('https://cloud.appwrite.io/console/project-fra-shop1/overview');
   await button(page, 'Use https://fra.cloud.appwrite.io/v1 and project shop1').click();
+  await endpoint.fill('https://api.shop.test');
+  await expect(button(page, 'Self-hosted')).toHaveAttribute('aria-pressed', 'true');
+  await endpoint.fill('https://fra.cloud.appwrite.io/v1');
   await expect(page.getByLabel('Project ID')).toHaveValue('shop1');
   await expect(button(page, 'Cloud')).toHaveAttribute('aria-pressed', 'true');
 

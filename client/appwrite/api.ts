@@ -1,4 +1,4 @@
-import { type Schema, ServerError, stringifyJson } from '@midwatch/core';
+import { LOOPBACK, type Schema, ServerError, stringifyJson } from '@midwatch/core';
 import type { InSlot } from '../http/slots';
 import type { Transport } from '../http/transport';
 import type { CallOptions, Connection, WriteOptions } from '../ServerClient';
@@ -23,7 +23,6 @@ interface ApiSetup extends SharedState {
   allowLoopbackHttp: boolean;
 }
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const HEADER_VALUE = /^[!-~]+$/;
 
 export function createApi(connection: Connection, setup: ApiSetup): Api {

@@ -64,6 +64,7 @@ describe('an endpoint', () => {
   test.each([
     [' ', 'endpointEmpty'],
     ['my server', 'endpointInvalid'],
+    ['bücher .example', 'endpointNotAscii'],
     ['ftp://example.com', 'endpointInvalid'],
     ['https//example.com', 'endpointInvalid'],
     ['https://<REGION>.cloud.appwrite.io/v1', 'endpointInvalid'],

@@ -10,6 +10,7 @@ export type EndpointReading =
       kind:
         | 'endpointEmpty'
         | 'endpointInvalid'
+        | 'endpointNotAscii'
         | 'endpointTooLong'
         | 'endpointHasLogin'
         | 'keyMisplaced';
@@ -19,7 +20,7 @@ const CLOUD_HOST = 'cloud.appwrite.io';
 const HOST = /^(?:[\w-]+(?:\.[\w-]+)*|\[[\da-f:]+\])$/;
 /** Typed, before a whole address was pasted after it. */
 const SPARE_SCHEME = /^https?:\/\/(?=https?:\/\/)/i;
-const LOOPBACK = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/;
+export const LOOPBACK = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/;
 
 /** Reads an address as people type or paste it. */
 export function readEndpoint(typed: string, allowLoopbackHttp: boolean): EndpointReading {
@@ -29,7 +30,8 @@ export function readEndpoint(typed: string, allowLoopbackHttp: boolean): Endpoin
   if (looksLikeKey(text)) return { kind: 'keyMisplaced' };
 
   const url = parseWebAddress(text);
-  if (!url) return { kind: 'endpointInvalid' };
+  // A browser spells an international name in ASCII by itself. Expo's URL does not.
+  if (!url) return { kind: /[^\0-~]/.test(text) ? 'endpointNotAscii' : 'endpointInvalid' };
   if (url.username || url.password) return { kind: 'endpointHasLogin' };
 
   const insecure = url.protocol === 'http:' && !(allowLoopbackHttp && LOOPBACK.test(url.hostname));

@@ -1,2 +1,2 @@
-export { isCloudEndpoint, readEndpoint } from './endpoint';
+export { isCloudEndpoint, LOOPBACK, readEndpoint } from './endpoint';
 export { type FormProblem, isSameProject, type ServerForm, serverFormSchema } from './serverForm';

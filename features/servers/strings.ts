@@ -64,6 +64,7 @@ export const problemText = defineStrings('serverProblems', {
   nameEmpty: 'Give the server a name.',
   nameTooLong: 'Use at most 40 characters.',
   endpointEmpty: 'Enter the server’s address.',
+  endpointNotAscii: 'Write this address in plain ASCII. An international domain starts with xn--.',
   endpointInvalid:
     'This is not a web address. It should look like https://appwrite.example.com/v1.',
   endpointTooLong: 'An address has at most 2,000 characters.',

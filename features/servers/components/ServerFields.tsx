@@ -3,7 +3,7 @@ import { useRuntime } from '@midwatch/state';
 import { Field, Group, IconButton, Pill, PillRow, TextButton } from '@midwatch/ui';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { type ComponentProps, type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { problemText, t } from '../strings';
 
@@ -96,11 +96,18 @@ function EndpointField({ placeholder }: { placeholder: string }): ReactNode {
   );
   const offer = reading.kind === 'notHttps' || reading.kind === 'consoleLink' ? reading : undefined;
 
+  const isOnCloud = 'endpoint' in reading && isCloudEndpoint(reading.endpoint);
+  const wasOnCloud = useRef(isOnCloud);
+  useEffect(() => {
+    // Also on the way back: left at Cloud, a self-hosted server's queues would never be checked.
+    if (isOnCloud !== wasOnCloud.current) setValue('kind', isOnCloud ? 'cloud' : 'selfHosted');
+    wasOnCloud.current = isOnCloud;
+  }, [isOnCloud, setValue]);
+
   function adopt({ endpoint, projectId }: { endpoint: string; projectId?: string }): void {
     const options = { shouldDirty: true, shouldValidate: true };
     setValue('endpoint', endpoint, options);
     if (projectId) setValue('projectId', projectId, options);
-    if (isCloudEndpoint(endpoint)) setValue('kind', 'cloud', options);
   }
 
   return (
