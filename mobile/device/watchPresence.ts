@@ -8,6 +8,8 @@ export function watchPresence(runtime: Runtime): () => void {
   const onNetwork = ({ isConnected }: NetworkState): void =>
     updatePresence(runtime, { online: isConnected !== false });
   void getNetworkStateAsync().then(onNetwork);
+  // Android rebuilds the screens when a system setting changes, and may announce the return first.
+  if (AppState.currentState === 'active') updatePresence(runtime, { foreground: true });
 
   const subscriptions = [
     addNetworkStateListener(onNetwork),

@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { View } from '@tamagui/core';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -115,7 +116,7 @@ export function SheetPanel({
             <Text variant="headline" role="heading" aria-level={2}>
               {title}
             </Text>
-            {children}
+            <ErrorBoundary fallback={<Text>{t('sheetCrashed')}</Text>}>{children}</ErrorBoundary>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>

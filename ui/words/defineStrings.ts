@@ -11,7 +11,7 @@ void i18n.init({
 
 type WithoutPlural<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
 
-export type Translate<Strings> = (
+type Translate<Strings> = (
   key: WithoutPlural<keyof Strings & string>,
   values?: Record<string, string | number>,
 ) => string;

@@ -5,6 +5,7 @@ export const t = defineStrings('ui', {
   clear: 'Clear',
   cancel: 'Cancel',
   dismiss: 'Dismiss',
+  sheetCrashed: 'This sheet stopped working. Close it and try again.',
   backTo: 'Back to {{label}}',
   copied: 'Copied',
   copyFailed: 'The clipboard refused this text',

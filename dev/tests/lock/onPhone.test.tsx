@@ -6,7 +6,7 @@ import { OverlayHost, Sheet, showToast, Text, ThemeProvider } from '@midwatch/ui
 import { act, render, screen } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
 import * as screenCapture from 'expo-screen-capture';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createPhone } from './phone';
 
@@ -134,4 +134,32 @@ test.each([
   jest.replaceProperty(Platform, 'OS', os);
   await phoneDeviceAuth.coverInSwitcher(on);
   expect(call).toHaveBeenCalledTimes(1);
+});
+
+test('screens that Android has rebuilt know that the app is in front again', async () => {
+  AppState.currentState = 'active';
+  const { runtime } = createPhone({ autoLock: false });
+  updatePresence(runtime, { foreground: false });
+  const Where = () => <Text>{usePresence(({ foreground }) => foreground) ? 'Front' : 'Away'}</Text>;
+  render(
+    <Surroundings runtime={runtime}>
+      <Where />
+    </Surroundings>,
+  );
+  expect(await screen.findByText('Front')).toBeOnTheScreen();
+});
+
+test('a sheet that crashes says so, and does not take the app with it', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const Broken = () => {
+    throw new Error('a document’s text');
+  };
+  render(
+    <Surroundings runtime={createPhone({ autoLock: false }).runtime}>
+      <Sheet open title="Delete" onClose={() => {}}>
+        <Broken />
+      </Sheet>
+    </Surroundings>,
+  );
+  expect(await screen.findByText(/This sheet stopped working/)).toBeOnTheScreen();
 });

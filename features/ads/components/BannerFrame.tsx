@@ -1,23 +1,8 @@
 import { isBannerMounted, MAX_BANNER_HEIGHT, mayRequestAd } from '@midwatch/core';
 import { type AdProvider, sendAdEvent, useAdSlot, useRuntime } from '@midwatch/state';
-import { Component, type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { type LayoutChangeEvent, useWindowDimensions, View } from 'react-native';
-
-class CrashBarrier extends Component<{ onCrash: () => void; children: ReactNode }> {
-  state = { crashed: false };
-
-  static getDerivedStateFromError(): { crashed: boolean } {
-    return { crashed: true };
-  }
-
-  componentDidCatch(): void {
-    this.props.onCrash();
-  }
-
-  render(): ReactNode {
-    return this.state.crashed ? null : this.props.children;
-  }
-}
 
 /** The provider draws inside this frame and can reach nothing outside it. */
 export function BannerFrame({ provider: { Banner } }: { provider: AdProvider }): ReactNode {
@@ -40,7 +25,7 @@ export function BannerFrame({ provider: { Banner } }: { provider: AdProvider }):
   return (
     <View style={{ height, alignItems: 'center', overflow: 'hidden' }} onLayout={measure}>
       {mounted && (
-        <CrashBarrier onCrash={() => sendAdEvent(runtime, { type: 'crashed' })}>
+        <ErrorBoundary fallback={null} onError={() => sendAdEvent(runtime, { type: 'crashed' })}>
           <Banner
             width={width}
             maxHeight={MAX_BANNER_HEIGHT}
@@ -48,7 +33,7 @@ export function BannerFrame({ provider: { Banner } }: { provider: AdProvider }):
             onLoaded={onLoaded}
             onFailed={onFailed}
           />
-        </CrashBarrier>
+        </ErrorBoundary>
       )}
     </View>
   );
