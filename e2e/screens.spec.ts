@@ -45,9 +45,10 @@ test('a tab’s inner screens keep the tab bar, which leads out of them', async 
   await expect(shown(page, /^\d+ buckets$/)).toBeVisible();
   await button(page, 'Back to Fleet').click();
 
-  // Opened from Home, a queue has no tab under it yet.
+  // Opened from Home, they have no tab under them yet.
   await button(page, 'Queues').click();
-  await page.getByTestId('queue-row').first().click();
+  await page.getByRole('button', { name: 'Marketing site' }).click();
+  await page.getByRole('button', { name: /waiting/i }).click();
   await tab(page, 'Health').click();
   await expect(shown(page, 'Pub/sub')).toBeVisible();
   await button(page, 'Back to Fleet').click();

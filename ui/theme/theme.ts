@@ -24,7 +24,7 @@ const light = {
   downTint: '#fde8e8',
 };
 
-export type Palette = typeof light;
+type Palette = typeof light;
 export type ColorName = keyof Palette;
 /** The colours that carry a meaning. Each has a tint to stand on. */
 export type Tone = 'secondary' | 'accent' | 'healthy' | 'degraded' | 'down';

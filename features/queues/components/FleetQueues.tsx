@@ -1,5 +1,11 @@
 import type { InstallationQueues, QueueReport } from '@midwatch/core';
-import { refreshServers, useFleetQueues, useRuntime, useServers } from '@midwatch/state';
+import {
+  refreshServers,
+  useFleetQueues,
+  usePresence,
+  useRuntime,
+  useServers,
+} from '@midwatch/state';
 import {
   EmptyState,
   GroupSlice,
@@ -34,6 +40,7 @@ export function FleetQueues({ footer }: { footer: ReactElement }): ReactNode {
   const runtime = useRuntime();
   const servers = useServers();
   const fleet = useFleetQueues();
+  const online = usePresence((presence) => presence.online);
   const sections = [
     ...GROUPS.map((key) => ({ key, data: fleet[key] })),
     {
@@ -61,7 +68,11 @@ export function FleetQueues({ footer }: { footer: ReactElement }): ReactNode {
       windowSize={SCREENS_MOUNTED}
       ListHeaderComponent={
         <>
-          <OfflineNotice />
+          {!online && (
+            <View paddingBottom="md">
+              <OfflineNotice />
+            </View>
+          )}
           {allEmpty && (
             <EmptyState
               icon={CircleCheck}

@@ -6,7 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { goBack, routes, useRouteServer } from '../../common';
 import { WriteBanner, WriteModeControls } from '../../write-mode';
 import { t } from '../strings';
-import { tabHolding, TABS, TABS_ROUTE } from '../tabs';
+import { tabHolding, type TabName, TABS, TABS_ROUTE } from '../tabs';
 import { ServerSwitcher } from './ServerSwitcher';
 
 type StackProps = Parameters<NonNullable<NativeStackNavigatorProps['layout']>>[0];
@@ -25,7 +25,6 @@ export function ServerFrame({ state, descriptors, children }: StackProps): React
   const tab =
     tabHolding(tabsRoute ? getFocusedRouteNameFromRoute(tabsRoute) : top?.name) ?? 'health';
   const hasTabBar = top === tabsRoute || tabHolding(top?.name) !== undefined;
-  const openTab = top === tabsRoute ? router.navigate : router.dismissTo;
   const { left, right } = insets;
   const bottom = hasTabBar ? 0 : insets.bottom;
   // A new value would redraw every list under the frame, at each step between screens.
@@ -34,6 +33,14 @@ export function ServerFrame({ state, descriptors, children }: StackProps): React
   const below = state.routes[state.index - 1];
   const belowTitle =
     below === tabsRoute ? t(tab) : (optionsAt(state.index - 1)?.title ?? t('back'));
+
+  function openTab(name: TabName): void {
+    const link = routes[name](server.id);
+    if (top === tabsRoute) return router.navigate(link);
+    // Screens that were opened from Home have no tabs under them, and must not stay under these.
+    if (!tabsRoute && below) router.dismissAll();
+    router.dismissTo(link);
+  }
 
   return (
     <Screen paddingTop={insets.top}>
@@ -56,7 +63,7 @@ export function ServerFrame({ state, descriptors, children }: StackProps): React
               label={t(name)}
               icon={icon}
               selected={name === tab}
-              onPress={() => openTab(routes[name](server.id))}
+              onPress={() => openTab(name)}
             />
           ))}
         </TabBar>
