@@ -17,7 +17,6 @@ export {
   isRefusedWrite,
   isUnsettled,
   mayRefuseRepeat,
-  settleWrites,
   withdrawWrite,
 } from './ledger';
 export { claimedLinks, type OwnedLink, withoutLinks } from './links';
@@ -35,4 +34,5 @@ export {
   writeBlockFor,
   type WriteSession,
 } from './session';
+export { settleWrites } from './settling';
 export { fieldsToSend, hasChanged } from './values';

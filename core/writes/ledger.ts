@@ -1,13 +1,6 @@
-import type { Collection, Failure, JsonObject, StoredDocument } from '../model';
-import { alterationOf } from './cautions';
-import {
-  type Change,
-  fieldsToRestore,
-  targetName,
-  unrestoredKeys,
-  type WriteTarget,
-} from './change';
-import { differingKeys, fieldNamed, hasChanged, itemsOf, readsSame } from './values';
+import type { Failure, StoredDocument } from '../model';
+import { type Change, targetName, unrestoredKeys, type WriteTarget } from './change';
+import { fieldNamed, hasChanged } from './values';
 
 // Every list of changes here is newest first.
 
@@ -28,11 +21,11 @@ export function mayRefuseRepeat({ kind }: Failure): boolean {
   return kind === 'conflict' || kind === 'notFound' || kind === 'alreadyExists';
 }
 
-function changesTo(changes: Change[], target: WriteTarget): Change[] {
+export function changesTo(changes: Change[], target: WriteTarget): Change[] {
   return changes.filter((change) => targetName(change.target) === targetName(target));
 }
 
-function amendChange(changes: Change[], id: string, amendment: Partial<Change>): Change[] {
+export function amendChange(changes: Change[], id: string, amendment: Partial<Change>): Change[] {
   return changes.map((change) => (change.id === id ? { ...change, ...amendment } : change));
 }
 
@@ -82,51 +75,4 @@ export function withdrawWrite(changes: Change[], { id, status }: Change): Change
   return status === 'undoUnconfirmed'
     ? amendChange(changes, id, { status: 'applied' })
     : changes.filter((change) => change.id !== id);
-}
-
-/** Decides a document's unanswered writes by what it holds now. Null: it does not exist. */
-export function settleWrites(
-  changes: Change[],
-  target: WriteTarget,
-  current: StoredDocument | null,
-): Change[] {
-  const unsettled = changesTo(changes, target).filter(isUnsettled);
-  const fitting = unsettled.filter((change) => hasLanded(change, current));
-  // Where two writes would leave the same document, the one not yet seen to fail is the likelier.
-  const landed = fitting.find(({ status }) => status !== 'notApplied') ?? fitting[0];
-  if (landed) return confirmWrite(changes, landed, current);
-  return unsettled.reduce(
-    (all, { id, status }) =>
-      amendChange(all, id, { status: status === 'undoUnconfirmed' ? 'applied' : 'notApplied' }),
-    changes,
-  );
-}
-
-function hasLanded(change: Change, current: StoredDocument | null): boolean {
-  const { status, before, edited, undoneFrom, target } = change;
-  const undoing = status === 'undoUnconfirmed';
-  if (!current) return !undoing && !edited;
-  if (!edited) {
-    const held = keysHeld(target.collection, before.data, current);
-    return undoing && held.length === Object.keys(before.data).length;
-  }
-  const from = (undoing && undoneFrom) || before;
-  // A write to a related document moves links too, but leaves this one's time alone.
-  if (status === 'notApplied' && current.updatedAt === from.updatedAt) return false;
-  const sent = undoing ? fieldsToRestore(change, from) : edited;
-  const moved = differingKeys(target.collection, current.data, from.data);
-  return keysHeld(target.collection, sent, current).some((key) => moved.includes(key));
-}
-
-/** The keys under which the document holds what was sent, or what a server makes of that. */
-function keysHeld(collection: Collection, sent: JsonObject, { data }: StoredDocument): string[] {
-  return Object.keys(sent).filter((key) => {
-    const field = fieldNamed(collection, key);
-    if (field?.relation) {
-      const sentIds = new Set(itemsOf(sent[key]).map((id) => String(id).toLowerCase()));
-      return itemsOf(data[key]).every((id) => sentIds.has(String(id).toLowerCase()));
-    }
-    const isAltered = field !== undefined && alterationOf(field, sent[key] ?? null) !== null;
-    return isAltered || readsSame(field, sent[key], data[key]);
-  });
 }

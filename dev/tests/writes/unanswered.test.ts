@@ -143,3 +143,37 @@ test('a link made from the other side is not taken for a lost edit arriving late
   await settleChanges(operator.runtime, operator.server);
   expect(operator.changes()).toEqual([change]);
 });
+
+test.each([
+  [
+    { qty: 6, title: 'Tart' },
+    { qty: 6, title: 'Theirs' },
+  ],
+  [{ due: '2027-02-01T10:00:00Z' }, { due: '2030-01-01T00:00:00Z' }],
+])(
+  'undo asks first where a stranger’s edit may have been taken for a lost %j',
+  async (ours, theirs) => {
+    const operator = await createOperator(SHOP);
+    failNextWrite(operator, 'reset');
+    await operator.edit('items/i1', ours);
+    await operator.editElsewhere('items/i1', theirs);
+    await settleChanges(operator.runtime, operator.server);
+    expect((await operator.undo()).kind).toBe('changed');
+  },
+);
+
+test('an unanswered delete keeps its copy when the ID is used again', async () => {
+  const operator = await createOperator(SHOP);
+  failNextWrite(operator, 'lostReply', 'reset');
+  await operator.remove('items/i1');
+  operator.standIn.state.fault = null;
+  const [{ url, headers }] = operator.writes();
+  const body = '{"rowId":"i1","data":{"title":"New"}}';
+  await operator.standIn.fetch(url.replace('/i1', ''), { method: 'POST', headers, body });
+
+  await operator.edit('items/i1', { qty: 1 });
+  expect(operator.changes()[1]).toMatchObject({
+    status: 'applied',
+    before: { data: { title: 'Pie' } },
+  });
+});

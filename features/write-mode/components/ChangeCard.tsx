@@ -1,5 +1,6 @@
 import {
   type Change,
+  isUnsettled,
   keysRelinkedUnchecked,
   replacedData,
   storedEdits,
@@ -69,7 +70,7 @@ export function ChangeCard({ change, undoFailed, children }: ChangeCardProps): R
           </Text>
         </Cell>
       )}
-      {(undoFailed || unrestored.length > 0) && (
+      {(undoFailed || isUnsettled(change) || unrestored.length > 0) && (
         <ActionRow
           title={t('copyOld')}
           onPress={() => copyText(stringifyJson(replacedData(change), 2))}
