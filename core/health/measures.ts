@@ -3,7 +3,7 @@ import { isTimeCheckSafe } from './schedule';
 import type { Snapshot } from './snapshot';
 
 const CERTIFICATE_WARNING_DAYS = 14;
-export const DRIFT_LIMIT_SEC = 30;
+const DRIFT_LIMIT_SEC = 30;
 
 export interface Countdown {
   daysLeft: number;
@@ -27,6 +27,10 @@ export interface Drift {
   excessive: boolean;
 }
 
+export function isExcessiveDrift(seconds: number): boolean {
+  return Math.abs(seconds) > DRIFT_LIMIT_SEC;
+}
+
 export function clockDrift(snapshot: Snapshot): Drift | null {
   const { driftSec, behindPhoneSec, timeCheck, checkedAt, version } = snapshot;
   // Nothing renews a measurement made by hand, so after an hour the Date header takes over.
@@ -37,5 +41,5 @@ export function clockDrift(snapshot: Snapshot): Drift | null {
   const against = driftSec === null || superseded ? 'phone' : 'ntp';
   const seconds = against === 'ntp' ? driftSec : behindPhoneSec;
   if (seconds === null) return null;
-  return { seconds, against, excessive: Math.abs(seconds) > DRIFT_LIMIT_SEC };
+  return { seconds, against, excessive: isExcessiveDrift(seconds) };
 }

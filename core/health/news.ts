@@ -1,6 +1,6 @@
 import { type Failure, MINUTE, type ServerKind, SERVICE_NAMES, type ServiceName } from '../model';
 import { BACKLOG_LIMIT, type QueueDepth } from '../queues/catalog';
-import { DRIFT_LIMIT_SEC } from './measures';
+import { isExcessiveDrift } from './measures';
 import { pauseLeftMs } from './schedule';
 import { findingOf, isNoReply, isShutOut, noServiceAnswers } from './services';
 import type { ServiceCheck, Snapshot } from './snapshot';
@@ -61,7 +61,7 @@ export function withRound(snapshot: Snapshot, round: Round, now: number): Snapsh
   return {
     ...snapshot,
     ...round,
-    ...(clockHasJumped(snapshot, round) && withoutMeasuredDrift(snapshot)),
+    ...(clockHasMoved(snapshot, round) && withoutMeasuredDrift(snapshot)),
     // Kept through an outage, as a restart is when a clock is likeliest to jump.
     ...(isShutOut(round) && { behindPhoneSec: snapshot.behindPhoneSec }),
     services,
@@ -72,11 +72,11 @@ export function withRound(snapshot: Snapshot, round: Round, now: number): Snapsh
   };
 }
 
-function clockHasJumped(
-  { behindPhoneSec: before }: Snapshot,
-  { behindPhoneSec: now }: Round,
-): boolean {
-  return Math.abs((now ?? NaN) - (before ?? NaN)) > DRIFT_LIMIT_SEC;
+/** By a jump, or by creeping past the limit. */
+function clockHasMoved(snapshot: Snapshot, round: Round): boolean {
+  const [before, now] = [snapshot.behindPhoneSec, round.behindPhoneSec ?? null];
+  if (before === null || now === null) return false;
+  return isExcessiveDrift(now - before) || (isExcessiveDrift(now) && !isExcessiveDrift(before));
 }
 
 /** The Date header then stands in, and a new check is due, unless the last one hung. */

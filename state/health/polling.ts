@@ -1,10 +1,12 @@
 import {
+  compareStatuses,
   isYoungerThan,
   lostConnection,
   MINUTE,
   pauseLeftMs,
   SECOND,
   type Server,
+  type ServerStatus,
 } from '@midwatch/core';
 import {
   type QueryFilters,
@@ -88,7 +90,9 @@ function poll({ queryClient }: Runtime, query: QueryObserverOptions<null>): () =
 export function watchFleet(runtime: Runtime): () => void {
   const polls = new Map<string, () => void>();
   function follow(servers: Server[]): void {
-    const ids = new Set(servers.map(({ id }) => id));
+    const statusOf = (server: Server): ServerStatus => verdictOf(runtime, server).status;
+    const worstFirst = [...servers].sort((a, b) => compareStatuses(statusOf(a), statusOf(b)));
+    const ids = new Set(worstFirst.map(({ id }) => id));
     for (const [id, stop] of polls) {
       if (ids.has(id)) continue;
       stop();

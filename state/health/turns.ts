@@ -1,7 +1,7 @@
 import { perRuntime, type Runtime } from '../runtime';
 
-/** About twice the time that it takes to send one server's requests. */
-const TURN_MS = 4;
+/** Long enough to send one server's requests and read a few others' replies. */
+const TURN_MS = 6;
 
 const lineOf = perRuntime(() => ({ freeAt: 0 }));
 

@@ -284,6 +284,18 @@ describe('a host', () => {
     close();
   });
 
+  test('that was Down is the first to be asked at the next launch', async () => {
+    const fleet = createFleet();
+    await fleet.add('well.test');
+    await fleet.add('sick.test', { failing: ['cache'] });
+    await fleet.watch();
+    fleet.stop();
+    const fetch = jest.fn(fleet.network.fetch);
+    const { storage, vault } = fleet.runtime.services;
+    await createFleet({ network: { fetch }, storage, vault }).watch();
+    expect(fetch.mock.calls[0][0]).toContain('sick.test');
+  });
+
   test('is found Down before the queues of a whole fleet have been asked for', async () => {
     const fleet = createFleet({ delayMs: 100 });
     const others = [];

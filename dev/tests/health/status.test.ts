@@ -273,3 +273,10 @@ test.each([null, 'reset'])(
     expect([clockDrift(shop.snapshot()).seconds, shop.asked(/time/)]).toEqual([600, 2]);
   },
 );
+
+test('a clock that creeps past the limit shows in the next round', async () => {
+  const shop = await watchOne({ driftSec: 20 });
+  shop.standIn.state.driftSec = 45;
+  await pass(MINUTE + SECOND);
+  expect(shop.says()).toBe('degraded: drift');
+});
