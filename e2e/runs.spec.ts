@@ -209,3 +209,18 @@ test('errors and logs of 1,000,000 characters on one line are drawn in part, sea
   expect(drawn.length).toBeLessThan(20_000);
   expect((await copied(page)).endsWith(logs.replace('hunter2', '••••••'))).toBe(true);
 });
+
+test('a server that has gone silent is given no all-clear on the strength of its last count', async ({
+  page,
+  serve,
+}) => {
+  const standIn = createStandIn();
+  await page.clock.install();
+  await openApp(page, { servers: [await serve(standIn)], path: '/server/s1/waiting-runs' });
+  await expect(shown(page, 'No runs are waiting')).toBeVisible();
+  await expect(page.getByTestId('server-status')).toHaveText('Healthy');
+  standIn.state.fault = 'reset';
+  await page.clock.fastForward(61_000);
+  await expect(shown(page, 'Server 1 is not included')).toBeVisible();
+  await expect(shown(page, 'No runs are waiting')).toBeHidden();
+});

@@ -26,8 +26,9 @@ export function fetchAdapter(fetch: Fetch, sentHeaders: Record<string, string>):
       credentials: 'omit',
     });
     const { status, statusText, headers } = response;
-    // A caller's limit is for what it asked for. An error page must still be read as one.
-    const maxBytes = (status < 300 && config.maxContentLength) || MAX_REPLY_BYTES;
+    // A caller's limit is for what it asked for. An error or a web page must still be read as one.
+    const isAsked = status < 300 && !headers.get('content-type')?.includes('html');
+    const maxBytes = (isAsked && config.maxContentLength) || MAX_REPLY_BYTES;
     const data = await readText(response, headers, maxBytes);
     const wanted: ReplyHeaders = {};
     for (const name of WANTED_HEADERS) {

@@ -22,6 +22,7 @@ export interface FleetQueueGroups {
   notReported: InstallationQueues[];
   /** Whether any installation gave its sizes. */
   anyRead: boolean;
+  anyStale: boolean;
 }
 
 function standing({ coverage, stale }: QueueOverview): number {
@@ -61,6 +62,7 @@ export function groupFleetQueues(
     moving: calm.filter(moves),
     holding: calm.filter((queue) => !moves(queue)),
     notReported,
+    anyStale: installations.some(({ overview }) => overview.stale),
     anyRead: notReported.length < installations.length,
   };
 }

@@ -109,9 +109,21 @@ const OF_ONE_FUNCTION: readonly FailureKind[] = [
   'tooLarge',
 ];
 
-/** After any other failure, the next function would likely fail too, or burden the server. */
-export function concernsOneFunction({ kind }: Failure): boolean {
-  return OF_ONE_FUNCTION.includes(kind);
+/** After so many it is the server that fails, and not a function. */
+const MOST_ERRORS_IN_A_ROW = 3;
+
+/**
+ * Gives a judge that is told each function's failure, or null, and says whether to ask about the
+ * next. After most failures that would fail too, or burden the server.
+ */
+export function createPatience(): (failure: Failure | null) => boolean {
+  let errorsInARow = 0;
+  return (failure) => {
+    errorsInARow = failure?.kind === 'serverError' ? errorsInARow + 1 : 0;
+    return (
+      !failure || (OF_ONE_FUNCTION.includes(failure.kind) && errorsInARow < MOST_ERRORS_IN_A_ROW)
+    );
+  };
 }
 
 export function countFailures({ functions, failure }: RunCounts): Failure[] {

@@ -81,6 +81,7 @@ export const t = defineStrings('queues', {
   onServer: '{{queue}} · {{server}}',
   andOthers: '{{server}} +{{count}}',
   allEmpty: 'No jobs are waiting',
+  allEmptyStale: 'No jobs seen, but some readings are stale',
   allEmptyDetail: 'Every queue that could be read was empty when it was last checked.',
   stale: 'stale',
   staleSince: 'Checked {{ago}} · stale',

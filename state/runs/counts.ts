@@ -8,6 +8,7 @@ import {
   runNotes,
   sameTrouble,
   type Server,
+  totalRuns,
 } from '@midwatch/core';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { BACKGROUND_CHECK } from '../health/background';
@@ -46,10 +47,15 @@ function followCounts(runtime: Runtime, server: Server, counts: RunCounts): void
   if (limited) pauseChecks(runtime, server, limited);
 
   const before = cachedCounts(runtime, server);
-  if (!before || counts.failure || sameTrouble(before, counts)) return;
+  if (!before || counts.failure) return;
+  const waiting = ({ functions }: RunCounts): number => totalRuns(functions, 'unfinished').count;
+  const troubleStands = sameTrouble(before, counts);
+  if (troubleStands && waiting(before) === waiting(counts)) return;
+  // The lists start from the count.
+  runtime.queryClient.setQueryData(countsKey(server.id), counts);
   void runtime.queryClient.invalidateQueries(
     {
-      queryKey: listsKey(server.id),
+      queryKey: troubleStands ? listsKey(server.id, { of: 'waiting' }) : listsKey(server.id),
       // What somebody has paged through is renewed only when they ask.
       predicate: ({ state }) => !(state.data as LoadedRuns | undefined)?.extended,
     },

@@ -1,5 +1,5 @@
 import {
-  concernsOneFunction,
+  createPatience,
   DAY,
   failureOf,
   hasMoreRuns,
@@ -37,6 +37,7 @@ export async function growLists(
   const mask = await maskerOf(runtime)();
   const left = { ...budget };
   const queue = start.lists.filter(hasMoreRuns).sort((a, b) => a.runs.length - b.runs.length);
+  const goesOnAfter = createPatience();
   let loaded = start;
 
   const mayGoOn = (): boolean =>
@@ -60,7 +61,8 @@ export async function growLists(
       withoutRunPage(list, limit, failureOf(error)),
     );
     loaded = { ...loaded, lists: loaded.lists.map((other) => (other === list ? grown : other)) };
-    if (grown.failure) return concernsOneFunction(grown.failure) && mayGoOn();
+    if (!goesOnAfter(grown.failure)) return false;
+    if (grown.failure) return mayGoOn();
     // A smaller try goes next, so that a server that hangs is found out by one list and not by each.
     if (grown.runs === list.runs) queue.unshift(grown);
     else if (hasMoreRuns(grown)) queue.push(grown);

@@ -1,6 +1,6 @@
 import type { CallOptions, ExecutionFilter, ServerReader } from '@midwatch/client';
 import {
-  concernsOneFunction,
+  createPatience,
   DAY,
   dueAt,
   type Execution,
@@ -26,9 +26,6 @@ import { AT_ONCE, inTurns } from './inTurns';
 const FUNCTIONS_A_PAGE = 100;
 /** Unfinished runs have no output yet, so a few of them weigh little more than a count. */
 const UNFINISHED_SAMPLE = 10;
-
-/** After so many it is the server that fails, and not a function. */
-const MOST_ERRORS_IN_A_ROW = 3;
 
 const QUIET: RunTally = {
   failed: 0,
@@ -90,17 +87,15 @@ async function countEach(
 ): Promise<FunctionCount[]> {
   const counts = new Map<ServerFunction, FunctionCount>();
   let stoppedBy: Failure = { kind: 'cancelled' };
-  let serverErrorsInARow = 0;
+  const goesOnAfter = createPatience();
   await inTurns([...functions], AT_ONCE, async (fn) => {
     try {
       counts.set(fn, { fn, tally: await tallyOf(ask, fn, now) });
-      serverErrorsInARow = 0;
-      return true;
+      return goesOnAfter(null);
     } catch (error) {
       const failure = failureOf(error);
       counts.set(fn, { fn, failure });
-      if (failure.kind === 'serverError') serverErrorsInARow += 1;
-      if (concernsOneFunction(failure) && serverErrorsInARow < MOST_ERRORS_IN_A_ROW) return true;
+      if (goesOnAfter(failure)) return true;
       stoppedBy = failure;
       return false;
     }

@@ -46,9 +46,11 @@ export function useServerRunLists(server: Server, scope: RunScope): RunLists {
   const reading = useCountReading(server);
   const query = useQuery(listsQuery(useRuntime(), server, scope));
   const lists = query.data && listsOf(server, query.data);
+  // With no list to load nothing was asked, so "none" rests on the count alone.
+  const byCount = [...(lists?.length === 0 ? unanswered(reading) : []), ...uncounted(reading)];
   return {
     lists,
-    gaps: lists ? [...(scope.of === 'function' ? [] : uncounted(reading)), ...unloaded(lists)] : [],
+    gaps: lists ? [...(scope.of === 'function' ? [] : byCount), ...unloaded(lists)] : [],
     error: query.error,
     isFetching: query.isFetching || query.isPending,
     loadMore: () => loadMore(query),

@@ -139,3 +139,14 @@ test('a server that fails every count with a long error page is soon left alone'
   expect(whyNothingCounted(counts).kind).toBe('serverError');
   expect(counts.requests).toBeLessThanOrEqual(6);
 });
+
+test('a long web page is not taken for a count past the cap', async () => {
+  const page = {
+    status: 200,
+    body: '<html>'.padEnd(20_000),
+    headers: { 'Content-Type': 'text/html' },
+  };
+  const fault = ({ path }) => (path.endsWith('/executions') ? page : null);
+  const { runtime, server } = await oneServer(quietFunctions(1), { fault });
+  expect(whyNothingCounted(await readRunCounts(runtime, server)).kind).toBe('webPage');
+});

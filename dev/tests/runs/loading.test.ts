@@ -221,3 +221,34 @@ describe('the query cache', () => {
     expect(loaded().lists[0].runs[0].output.logs).toBe(`using ${MASK}`);
   });
 });
+
+test('open views follow a count in which runs pile up, and then drain', async () => {
+  const fn = makeFunction('f');
+  const shop = await oneServer([fn]);
+  const waiting = await open(shop, { of: 'waiting' });
+  const failed = await open(shop, { of: 'function', functionId: 'f' });
+  const recount = async (runs) => {
+    fn.runs = runs;
+    const { queryClient } = shop.runtime;
+    await queryClient.query({ ...countsQuery(shop.runtime, shop.server), staleTime: 0 });
+    while (queryClient.isFetching()) await new Promise(setImmediate);
+  };
+
+  await recount(makeRuns(3, { status: 'waiting', createdAt: Date.now() }));
+  expect(waiting.loaded().lists[0].runs).toHaveLength(3);
+  await recount(makeRuns(100, { status: 'waiting', createdAt: Date.now() - HOUR }));
+  expect(failed.loaded().lists[0].backlog).toBe(100);
+  await recount([]);
+  expect(failed.loaded().lists[0].backlog).toBe(0);
+});
+
+test('a server that fails every page is soon left alone', async () => {
+  const shop = await oneServer(
+    Array.from({ length: 40 }, (_, at) => makeFunction(`f${at}`, { runs: makeRuns(1) })),
+  );
+  await shop.runtime.queryClient.query(countsQuery(shop.runtime, shop.server));
+  shop.standIn.state.fault = { status: 500, body: '{}' };
+  shop.asked.length = 0;
+  await open(shop);
+  expect(shop.asked.length).toBeLessThanOrEqual(5);
+});

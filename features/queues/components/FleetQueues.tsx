@@ -76,8 +76,8 @@ export function FleetQueues({ footer }: { footer: ReactElement }): ReactNode {
           {allEmpty && (
             <EmptyState
               icon={CircleCheck}
-              tone="healthy"
-              title={t('allEmpty')}
+              tone={fleet.anyStale ? 'secondary' : 'healthy'}
+              title={t(fleet.anyStale ? 'allEmptyStale' : 'allEmpty')}
               detail={t('allEmptyDetail')}
             />
           )}
