@@ -9,7 +9,8 @@ import {
   skipToken,
 } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
-import { presenceOf, type Runtime, useRuntime } from '../runtime';
+import { createStore } from 'zustand';
+import { perRuntime, presenceOf, type Runtime, useRuntime } from '../runtime';
 import { serversOf } from '../servers';
 
 /** Time alone can change a verdict or a reading: it goes stale, or its certificate runs out. */
@@ -72,16 +73,22 @@ export function onVerdictsAgeing(runtime: Runtime, listener: () => void): () => 
   };
 }
 
-/** Calls `listener` when an answer enters the cache, with a test for the servers that it is about. */
-export function onServerNews(
-  { queryClient }: Runtime,
-  listener: (isAbout: (server: Server) => boolean) => void,
-): () => void {
-  return queryClient.getQueryCache().subscribe((event) => {
+type IsAbout = (server: Server) => boolean;
+
+/** Hundreds of parts listen, so the cache's many other events are sifted out once for them all. */
+const newsOf = perRuntime(({ queryClient }) => {
+  const news = createStore<{ isAbout: IsAbout }>(() => ({ isAbout: () => false }));
+  queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
     const owner = ownerOf(event.query.queryKey);
-    listener(({ id, endpoint }) => owner === id || owner === endpoint);
+    news.setState({ isAbout: ({ id, endpoint }) => owner === id || owner === endpoint });
   });
+  return news;
+});
+
+/** Calls `listener` when an answer enters the cache, with a test for the servers that it is about. */
+export function onServerNews(runtime: Runtime, listener: (isAbout: IsAbout) => void): () => void {
+  return newsOf(runtime).subscribe(({ isAbout }) => listener(isAbout));
 }
 
 /** Derives a value anew as time passes, and after news of `server` or of any. It never asks one. */

@@ -18,10 +18,10 @@ import type { Runtime } from '../runtime';
 import { clientFor } from '../servers';
 import { dropWaitingChecks, outcomeOf } from './background';
 import { noteIfHidden, unlessHidden } from './hiddenOnCloud';
+import { lullInReplies } from './lull';
 import { checkQueues, readingOf } from './queueChecks';
 import { runSlowChecks } from './slowChecks';
 import { updateSnapshot } from './snapshots';
-import { nextTurn } from './turns';
 
 interface RoundOptions {
   signal: AbortSignal;
@@ -41,7 +41,6 @@ export async function checkServer(
   const options: CallOptions = { lane: 'services', signal };
   const round: Round = { services: {}, api: null, behindPhoneSec: null };
   const startedAt = Date.now();
-  let turn: Promise<void> | undefined;
   let queuesRead: Promise<boolean> | undefined;
   let rateLimited = false;
 
@@ -63,7 +62,7 @@ export async function checkServer(
   }
 
   async function readQueues(): Promise<boolean> {
-    await (turn = nextTurn(runtime));
+    await lull;
     // What another project of the host has read since this round began is new enough for it.
     const maxAgeMs = Math.max(queuesMaxAgeMs, Date.now() - startedAt);
     return !rateLimited && !signal.aborted && checkQueues(runtime, server, maxAgeMs);
@@ -77,12 +76,12 @@ export async function checkServer(
     if (isBadCheck(check, server.kind)) {
       update((known, now) => withServiceCheck(known, name, check, now));
     }
-    // The first pass frees a slot and shows that the server can answer, so no time is lost by
-    // waiting for it, and a server that hangs or refuses the key is spared the queue checks.
+    // A server that hangs or refuses the key is spared the queue checks.
     if (check.state === 'pass' && server.kind === 'selfHosted') queuesRead ??= readQueues();
   });
 
-  const pinged = outcomeOf(client.ping(options));
+  const lull = Promise.race(services).then(() => lullInReplies(runtime));
+  const pinged = lull.then(() => outcomeOf(client.ping(options)));
 
   await Promise.all(services);
   if (everyServiceGave(round.services, ({ kind }) => kind === 'timeout')) {
@@ -100,8 +99,6 @@ export async function checkServer(
     const version = value?.version ?? null;
     const reachable = !failure || !isNoReply(failure);
     update((known) => ({ ...known, reachable, version: version ?? known.version }));
-    // In line behind the queues.
-    await turn;
     if (!passed || signal.aborted) return;
     await runSlowChecks(runtime, server, { requestedAt: requested ? startedAt : null, version });
   });

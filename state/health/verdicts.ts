@@ -1,21 +1,19 @@
-import { judgeHealth, type Server, type Verdict } from '@midwatch/core';
-import { replaceEqualDeep } from '@tanstack/react-query';
-import { perRuntime, presenceOf, type Runtime } from '../runtime';
+import { judgeHealth, SECOND, type Server, type Verdict } from '@midwatch/core';
+import { presenceOf, type Runtime } from '../runtime';
 import { useDerived } from './cache';
 import { snapshotOf } from './snapshots';
+import { steadyPerServer } from './steady';
 
-const latestVerdictsOf = perRuntime(() => new WeakMap<Server, Verdict>());
+const steadyVerdict = steadyPerServer<Verdict>();
 
 /** The verdict of this moment. It is the same object for as long as it says the same. */
 export function verdictOf(runtime: Runtime, server: Server): Verdict {
-  const latest = latestVerdictsOf(runtime);
+  const snapshot = snapshotOf(runtime, server.id);
+  const now = Date.now();
   const { online } = presenceOf(runtime).getState();
-  const verdict = replaceEqualDeep(
-    latest.get(server),
-    judgeHealth(snapshotOf(runtime, server.id), server.kind, { now: Date.now(), online }),
+  return steadyVerdict(runtime, server, [snapshot, online, Math.floor(now / SECOND)], () =>
+    judgeHealth(snapshot, server.kind, { now, online }),
   );
-  latest.set(server, verdict);
-  return verdict;
 }
 
 /** Observes only: it never asks the server. */

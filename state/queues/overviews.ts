@@ -7,17 +7,15 @@ import {
   type Server,
   surveyQueues,
 } from '@midwatch/core';
-import { replaceEqualDeep } from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
 import { snapshotOf, verdictOf } from '../health';
 import { AGEING_STEP_MS } from '../health/cache';
+import { steadyPerServer } from '../health/steady';
 import { perRuntime, type Runtime } from '../runtime';
 import { serversOf } from '../servers';
 import { cachedHistories } from './history';
 
-const latestOverviewsOf = perRuntime(
-  () => new WeakMap<Server, { inputs: unknown[]; overview: QueueOverview }>(),
-);
+const steadyOverview = steadyPerServer<QueueOverview>();
 const latestFleetOf = perRuntime((): { inputs?: unknown[]; groups?: FleetQueueGroups } => ({}));
 
 /** From the cache alone. It is the same object for as long as it says the same. */
@@ -26,15 +24,9 @@ export function queueOverviewOf(runtime: Runtime, server: Server, now: number): 
   const histories = cachedHistories(runtime, server);
   const { stale } = verdictOf(runtime, server);
   const inputs = [snapshot, histories, stale, Math.floor(now / AGEING_STEP_MS)];
-
-  const latest = latestOverviewsOf(runtime).get(server);
-  if (latest && shallow(latest.inputs, inputs)) return latest.overview;
-  const overview = replaceEqualDeep(
-    latest?.overview,
+  return steadyOverview(runtime, server, inputs, () =>
     surveyQueues(snapshot, server.kind, histories ?? {}, { now, stale }),
   );
-  latestOverviewsOf(runtime).set(server, { inputs, overview });
-  return overview;
 }
 
 /** Whether a queue has stalled or has new failed jobs. */

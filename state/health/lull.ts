@@ -1,0 +1,18 @@
+import { perRuntime, type Runtime } from '../runtime';
+
+const LULL_MS = 6;
+
+const arrivalsOf = perRuntime(() => ({ count: 0 }));
+
+/**
+ * Call it at a round's first reply. It resolves once other servers' first replies have stopped
+ * pouring in, so that one server's bad news does not wait for the others' next requests to leave.
+ */
+export async function lullInReplies(runtime: Runtime): Promise<void> {
+  const arrivals = arrivalsOf(runtime);
+  arrivals.count += 1;
+  for (let seen = 0; seen !== arrivals.count;) {
+    seen = arrivals.count;
+    await new Promise((resolve) => setTimeout(resolve, LULL_MS));
+  }
+}
