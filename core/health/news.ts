@@ -8,6 +8,8 @@ import type { ServiceCheck, Snapshot } from './snapshot';
 // How answers change a snapshot. Bad news enters as it arrives, good news with a complete round.
 
 const USUAL_PAUSE_MS = MINUTE;
+/** The Date header has whole seconds, and a reply takes time to arrive. */
+const DATE_JITTER_SEC = 5;
 
 export function isBadCheck(check: ServiceCheck, kind: ServerKind): boolean {
   return !['pass', 'notOnCloud', 'rateLimited'].includes(findingOf(check, kind));
@@ -76,6 +78,7 @@ export function withRound(snapshot: Snapshot, round: Round, now: number): Snapsh
 function clockHasMoved(snapshot: Snapshot, round: Round): boolean {
   const [before, now] = [snapshot.behindPhoneSec, round.behindPhoneSec ?? null];
   if (before === null || now === null) return false;
+  if (Math.abs(now - before) <= DATE_JITTER_SEC) return false;
   return isExcessiveDrift(now - before) || (isExcessiveDrift(now) && !isExcessiveDrift(before));
 }
 

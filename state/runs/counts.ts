@@ -48,7 +48,11 @@ function followCounts(runtime: Runtime, server: Server, counts: RunCounts): void
 
   const before = cachedCounts(runtime, server);
   if (!before || counts.failure) return;
-  const waiting = ({ functions }: RunCounts): number => totalRuns(functions, 'unfinished').count;
+  const waiting = ({ functions }: RunCounts): string =>
+    functions.map(({ tally }) => [tally?.unfinished, tally?.oldestUnfinishedAt]).join();
+  const isFailing = ({ functions }: RunCounts): boolean =>
+    totalRuns(functions, 'failedLastHour').count > 0;
+  const hasBegunToFail = isFailing(counts) && !isFailing(before);
   const troubleStands = sameTrouble(before, counts);
   if (troubleStands && waiting(before) === waiting(counts)) return;
   // The lists start from the count.
@@ -56,8 +60,8 @@ function followCounts(runtime: Runtime, server: Server, counts: RunCounts): void
   void runtime.queryClient.invalidateQueries(
     {
       queryKey: troubleStands ? listsKey(server.id, { of: 'waiting' }) : listsKey(server.id),
-      // What somebody has paged through is renewed only when they ask.
-      predicate: ({ state }) => !(state.data as LoadedRuns | undefined)?.extended,
+      // What somebody has paged through is renewed only when they ask, or would hide new trouble.
+      predicate: ({ state }) => hasBegunToFail || !(state.data as LoadedRuns | undefined)?.extended,
     },
     { cancelRefetch: false },
   );

@@ -46,11 +46,14 @@ export function useServerRunLists(server: Server, scope: RunScope): RunLists {
   const reading = useCountReading(server);
   const query = useQuery(listsQuery(useRuntime(), server, scope));
   const lists = query.data && listsOf(server, query.data);
-  // With no list to load nothing was asked, so "none" rests on the count alone.
-  const byCount = [...(lists?.length === 0 ? unanswered(reading) : []), ...uncounted(reading)];
+  // Only a count renews the lists, so without a current one they may hide new runs.
+  const byCount = [
+    ...(reading.state === 'counting' ? [] : unanswered(reading)),
+    ...(scope.of === 'function' ? [] : uncounted(reading)),
+  ];
   return {
     lists,
-    gaps: lists ? [...(scope.of === 'function' ? [] : byCount), ...unloaded(lists)] : [],
+    gaps: lists ? [...byCount, ...unloaded(lists)] : [],
     error: query.error,
     isFetching: query.isFetching || query.isPending,
     loadMore: () => loadMore(query),

@@ -43,7 +43,13 @@ function figuresOf(report: QueueReport): ComponentProps<typeof Figures>['figures
 }
 
 /** The queue's name, who feels it, its reading and its figures. */
-export function QueueHeadline({ report }: { report: QueueReport }): ReactNode {
+export function QueueHeadline({
+  report,
+  stale,
+}: {
+  report: QueueReport;
+  stale: boolean;
+}): ReactNode {
   const { icon, tone } = LOOKS[report.reading?.kind ?? 'tooFewSamples'];
   return (
     <>
@@ -54,7 +60,7 @@ export function QueueHeadline({ report }: { report: QueueReport }): ReactNode {
           <Badge
             label={readingWord(report)}
             icon={icon}
-            tone={isHeldUp(report) ? 'degraded' : tone}
+            tone={stale ? 'secondary' : isHeldUp(report) ? 'degraded' : tone}
           />
         }
       />

@@ -45,7 +45,7 @@ function QueueDetail({
     <Screen>
       <Stack.Screen options={{ title: queueTitle(name) }} />
       <ScrollBody onRefresh={() => refreshServers(runtime, [server])}>
-        <QueueHeadline report={report} />
+        <QueueHeadline report={report} stale={overview.stale} />
         <CoverageNotice overview={overview} />
         {(report.size !== null || samples.length > 0) && (
           <QueueChart report={report} samples={samples} now={now}>
