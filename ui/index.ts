@@ -25,14 +25,7 @@ export { useRoom } from './screen/useRoom';
 export { Badge, Badged } from './text/Badge';
 export { type Glyph, Icon } from './text/Icon';
 export { Text } from './text/Text';
-export {
-  type ColorName,
-  FONT_FAMILIES,
-  SPACE,
-  type Tone,
-  TOUCH_TARGET,
-  usePalette,
-} from './theme/theme';
+export { type ColorName, SPACE, type Tone, TOUCH_TARGET, usePalette } from './theme/theme';
 export { ThemeProvider } from './theme/ThemeProvider';
 export { defineStrings } from './words/defineStrings';
 export * from './words/format';

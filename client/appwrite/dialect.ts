@@ -16,7 +16,7 @@ import { limitTo } from './requests';
 import { versionOf } from './version';
 
 /** From 1.8 collections are tables and documents are rows, and only those routes list them all. */
-export interface Dialect {
+interface Dialect {
   isTablesDb: boolean;
   databasesPath: string[];
   collectionsPath(databaseId: string): string[];

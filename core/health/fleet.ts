@@ -19,7 +19,7 @@ export function worstStandingsFirst(standings: readonly Standing[]): Standing[] 
   );
 }
 
-export interface FleetCount {
+interface FleetCount {
   total: number;
   healthy: number;
   healthyWithNote: number;

@@ -8,7 +8,6 @@ export {
   replacedData,
   storedEdits,
   targetName,
-  unrestoredKeys,
   type WriteTarget,
 } from './change';
 export { readDraft } from './draft';

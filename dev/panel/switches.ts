@@ -23,7 +23,7 @@ interface Target {
   project: Project;
 }
 
-export interface Switch {
+interface Switch {
   label: string;
   isOn: (target: Target) => boolean;
   press: (target: Target) => void;

@@ -12,7 +12,7 @@ import {
 import { type Runtime, updateQueueHistories } from '@midwatch/state';
 
 /** A queue's counts at any time of the last 24 hours. */
-export interface QueuePast {
+interface QueuePast {
   sizeAt(at: number): number;
   failedAt?(at: number): number;
 }

@@ -24,7 +24,7 @@ interface Load {
   jobs: number;
 }
 
-export interface SimulationResult {
+interface SimulationResult {
   /** The share with a stall note at the last sample. */
   deadNoted: number;
   /** The share with a stall note at any sample. */

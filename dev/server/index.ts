@@ -8,4 +8,3 @@ export { VERSIONS, type Version } from './protocol';
 export { PASSWORD_HASH } from './routes/users';
 export * from './standIn';
 export * from './state';
-export type { Fetch } from './wire';

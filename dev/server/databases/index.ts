@@ -1,3 +1,3 @@
 export { databaseRoutes } from './routes';
 export type * from './seed';
-export { createDatabases, type Databases } from './store';
+export { createDatabases } from './store';

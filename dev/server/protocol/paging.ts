@@ -8,7 +8,7 @@ import { atLeast } from './versions';
 
 const DEFAULT_LIMIT = 25;
 
-export interface Table<Row> {
+interface Table<Row> {
   /** As error messages name a row: "Document". */
   noun: string;
   /** Oldest first. */
