@@ -133,9 +133,10 @@ export const FORMS: Form[] = [
   },
   // Two columns
   { link: /\t{1,8}(?=\S{1,512}(?:[\r\n]|$))/y, lead: behind(/^/), read: readUnlessSentence },
-  // setToken('…'), "with token …", and the cells of a table
+  // setToken('…'), "with token …", and the cells of a table, but not a list of package versions
   {
     link: /\((?=\\?["'])|["'`]?(?: is| was| set to| {0,80}(?:[|│]|->))?[ \t]{1,80}/y,
+    name: /(?<!-\d+\.\d+\.\d+)$/,
     read: readIfRandom,
   },
 ];

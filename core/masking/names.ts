@@ -49,8 +49,6 @@ const HARMLESS_KEY = anyWord(`
 
 /** The first row that matches decides. Names are tested as lower_case_words. */
 const NAME_KINDS: [RegExp, NameKind | null][] = [
-  // A package and its version
-  [/-\d+\.\d+\.\d+$/, null],
   [/(?:^|_)(?:page|next|continuation|cancel|cancellation|sync)_token$/, 'possible'],
   [pattern()`(?:^|_)(?:invalid|expired|missing|unexpected|has|is|no)_.*${SECRET}$`, 'possible'],
   [pattern()`${SECRET}${SAME_THING}|(?:^|_)set_(?:key|session)$`, 'secret'],

@@ -6,6 +6,7 @@ export const LAYOUTS: Record<string, string[]> = {
     'X-Hub-Signature-256: «sha256=§»',
     'Authorization: «Bearer §»\nHost: a.test',
     'AUTHORIZATION:«bearer §»',
+    'api-key-1.2.3: §',
     '2027-01-07 INFO Authorization: «Bearer §» status=401',
     'Authorization: «AWS4-HMAC-SHA256 Credential=a/b, SignedHeaders=host, Signature=§»\nDate: now',
     'sent Authorization: «Digest username="app", response="§"»\nok',
