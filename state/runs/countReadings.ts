@@ -8,11 +8,11 @@ import {
   totalRuns,
   whyNothingCounted,
 } from '@midwatch/core';
-import { replaceEqualDeep } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { useDerived } from '../health/cache';
 import { snapshotOf } from '../health/snapshots';
-import { perRuntime, type Runtime } from '../runtime';
+import { steadyPerServer } from '../health/steady';
+import type { Runtime } from '../runtime';
 import { cachedCounts } from './counts';
 
 type Reading<Figures> =
@@ -43,17 +43,15 @@ export function whyNotCurrent(reading: CountReading): Failure | null {
   return reading.state === 'unread' ? reading.failure : reading.silence;
 }
 
-const readingsOf = perRuntime(() => new WeakMap<Server, CountReading>());
+const steadyReading = steadyPerServer<CountReading>();
 
 /** It is the same object for as long as it says the same. */
 export function countReadingOf(runtime: Runtime, server: Server): CountReading {
-  const readings = readingsOf(runtime);
-  const reading = replaceEqualDeep(readings.get(server), {
+  const inputs = [cachedCounts(runtime, server), snapshotOf(runtime, server.id)];
+  return steadyReading(runtime, server, inputs, () => ({
     server,
     ...takeReading(runtime, server),
-  });
-  readings.set(server, reading);
-  return reading;
+  }));
 }
 
 /** Observes only: `watchRunCounts` does the asking. */
