@@ -1,31 +1,50 @@
+// A piece of the text as UTF-8. Bytes are read several times faster than a string's characters.
+
 /** Small enough to stay in the processor's cache, and for most blocks of a log to be plain ASCII. */
-export const BLOCK_LENGTH = 1024;
+export const BLOCK_LENGTH = 2048;
 
 const MOST_BYTES_AN_INDEX = 3;
+const ANY_PAST_ASCII = 0x80808080;
 const CONTINUATION = 0b10;
 const FIRST_OF_FOUR = 0xf0;
 
 const encoder = new TextEncoder();
 const bytes = new Uint8Array(BLOCK_LENGTH * MOST_BYTES_AN_INDEX);
 
-/**
- * The loaded text, four characters to a number with the first in the lowest byte. Numbers are read
- * several times faster than a string's characters. What is not ASCII stands as some byte above it.
- */
+/** Four bytes to a number, with the first in the lowest place. */
 export const BLOCK = new Int32Array(bytes.buffer);
 
-export function loadBlock(text: string): void {
-  const { written } = encoder.encodeInto(text, bytes);
-  if (written === text.length) return;
-  for (let from = 0, to = 0; from < written; from += 1) {
-    const byte = bytes[from] ?? 0;
-    if (byte >> 6 === CONTINUATION) continue;
-    bytes[to++] = byte;
-    if (byte < FIRST_OF_FOUR) continue;
-    // Such a character, an emoji for one, takes two indexes of the string.
-    bytes[to++] = byte;
-    from += 3;
-  }
+interface Loaded {
+  bytes: Uint8Array;
+  byteCount: number;
+  /** The index in the piece of the character at a place in the bytes. Places must not fall. */
+  indexAt: (place: number) => number;
+}
+
+export function loadBlock(piece: string): Loaded {
+  const byteCount = encoder.encodeInto(piece, bytes).written;
+  let counted = 0;
+  let index = 0;
+  return {
+    bytes,
+    byteCount,
+    indexAt(place) {
+      if (byteCount === piece.length) return place;
+      while (counted < place) {
+        const isAscii = !((BLOCK[counted >> 2] ?? 0) & ANY_PAST_ASCII);
+        const step = isAscii ? 4 - (counted & 3) : 1;
+        index += isAscii ? step : indexesBegunBy(bytes[counted] ?? 0);
+        counted += step;
+      }
+      return index - (counted - place);
+    },
+  };
+}
+
+/** A character of four bytes, an emoji for one, takes two indexes of a string. */
+function indexesBegunBy(byte: number): number {
+  if (byte >> 6 === CONTINUATION) return 0;
+  return byte < FIRST_OF_FOUR ? 1 : 2;
 }
 
 /** So that no secret stays in memory. */

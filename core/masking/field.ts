@@ -1,3 +1,4 @@
+import { byCharacter } from './characters';
 import type { NameKind } from './names';
 import { behind, matchesAt } from './scan';
 
@@ -21,12 +22,16 @@ export interface Field {
   link: string;
 }
 
-const PLACES: { place: Place; lead: RegExp }[] = [
-  { place: 'line', lead: behind(/^[ \t<>+*]{0,200}(?:- |export |\[)?/) },
-  { place: 'query', lead: behind(/[?&#]|&amp;|%3F|%26|\\u0026/i) },
-  { place: 'list', lead: behind(/[{[(,;] ?[:@]?|["'`]|\\[rn]/) },
+/** `last` has the characters in which the lead can end. */
+export const PLACES: { place: Place; last: string; lead: RegExp }[] = [
+  { place: 'line', last: '\r\n \t<>+*[', lead: behind(/^[ \t<>+*]{0,200}(?:- |export |\[)?/) },
+  { place: 'query', last: '?&#;Ff6', lead: behind(/[?&#]|&amp;|%3F|%26|\\u0026/i) },
+  { place: 'list', last: '{[(,; :@"\'`rn', lead: behind(/[{[(,;] ?[:@]?|["'`]|\\[rn]/) },
 ];
 
+const placesAfter = byCharacter(PLACES, ({ last }) => last);
+
 export function placeAt(text: string, index: number): Place {
-  return PLACES.find(({ lead }) => matchesAt(lead, text, index))?.place ?? 'prose';
+  const places = placesAfter(text.charCodeAt(index - 1));
+  return places.find(({ lead }) => matchesAt(lead, text, index))?.place ?? 'prose';
 }

@@ -1,3 +1,4 @@
+import { byCharacter } from './characters';
 import { QUOTE } from './quoted';
 import {
   readBackwards,
@@ -18,6 +19,8 @@ import { readValue } from './values';
 
 /** One way in which programs print a name with its value. */
 interface Form {
+  /** The ASCII characters with which the link can start. Elsewhere it is not tried. */
+  first: string;
   /** Sticky: what must follow the name. The value starts where this ends. */
   link: RegExp;
   /** Sticky: what must stand before the name. */
@@ -41,102 +44,145 @@ const QUOTED_WORD = sticky`${QUOTE}[A-Za-z_-]{1,40}${QUOTE}`;
 const LAST_BARE_ITEM = /[^\s,"'][^,\r\n)\]]{0,400}[)\]]/;
 const NEXT_IN_LIST = sticky`${QUOTE},${SPACE}(?=${QUOTE}(?![^"'\r\n]{1,80}["'] ?[:=]))`;
 
+/** The characters with which a quote can start, and those that can start a name's end or a gap. */
+const QUOTES = '"\'`\\&%';
+const NAME_ENDS = `${QUOTES}[:)] \t`;
+
 /** The first form that fits decides. */
 export const FORMS: Form[] = [
   // YAML's block scalars, lists and maps
   {
+    first: ':',
     link: /:(?: (?:!{1,2}binary )?[|>][+\d-]{0,2})? {0,8}(?=[\r\n]{1,4}[ \t-])/y,
     lead: behind(/^[ \t]{0,200}(?:- )?:?/),
     read: readBlock,
   },
-  { link: /: [|>][+-]?(?=\\{1,8}n )/y, read: readEscapedBlock },
+  { first: ':', link: /: [|>][+-]?(?=\\{1,8}n )/y, read: readEscapedBlock },
   // A long YAML value, or a header, that goes on in indented lines
   {
+    first: ':',
     link: /: (?=(?:\w[^\r\n]{60,1000}|Bearer|[^\r\n]{1,200};)\r?\n[ \t]{1,80}(?!at )\S)/y,
     lead: behind(/^ {0,200}/),
     read: readFolded,
   },
   // A value on the next line, as var_dump prints it
   {
+    first: QUOTES,
     link: sticky`(?=${QUOTE})${NAME_END}${GAP}${ASSIGN}${GAP}${NEW_LINE}${SPACE}`,
     read: readValue,
   },
-  { link: /: ?\r?\n {0,80}(?=["']?[\w+/.-]{8,512}={0,2}["']?,?(?:[\r\n]|$))/y, read: readIfRandom },
+  {
+    first: ':',
+    link: /: ?\r?\n {0,80}(?=["']?[\w+/.-]{8,512}={0,2}["']?,?(?:[\r\n]|$))/y,
+    read: readIfRandom,
+  },
   // A source line that gives the type too: `token: str = '…'`
-  { link: /: (?:str|[Ss]tring) = (?=["'])/y, read: readValue },
+  { first: ':', link: /: (?:str|[Ss]tring) = (?=["'])/y, read: readValue },
   // token: …, "token": …, token=…, [token] => …, but not the host in http://token:80
-  { link: sticky`${NAME_END}${GAP}${ASSIGN}${GAP}`, lead: /(?<!:\/\/)/y, read: readValue },
+  {
+    first: `${NAME_ENDS}=`,
+    link: sticky`${NAME_END}${GAP}${ASSIGN}${GAP}`,
+    lead: /(?<!:\/\/)/y,
+    read: readValue,
+  },
   // { name: 'token', value: … } and <input name="token" type="text" value=…>
   {
+    first: `${QUOTES},;:@[ \t\n\v\f\r`,
     link: sticky`${QUOTE}?${ATTRIBUTES}[,;]?${SPACE}${VALUE_LABEL}${GAP}${ASSIGN}${SPACE}`,
     lead: behind(/[:=>] ?|["'<]|u0022/),
     read: readValue,
   },
   // Cookie(name='sid', value=…), but not the Token(value=…) of a parser
   {
+    first: ' ({[',
     link: sticky` ?[({[](?:[^(){}[\]]{0,200}?[\s,])??${VALUE_LABEL}${GAP}${ASSIGN}${GAP}`,
     name: /(?:Cookie|Secret|Password|(?:Access|Refresh|Auth|Bearer)Token|ApiKey)$/,
     read: readMember,
   },
   // { value: …, name: 'token' }
-  { link: /["'](?=\s{0,80}\})/y, read: readBackwards },
+  { first: `"'`, link: /["'](?=\s{0,80}\})/y, read: readBackwards },
   // <name>token</name><value>…</value>
-  { link: /<\/[\w:]{1,40}>\s{0,80}<(?:value|string)>/iy, read: readXml },
+  { first: '<', link: /<\/[\w:]{1,40}>\s{0,80}<(?:value|string)>/iy, read: readXml },
   // <token>…</token> and <entry key="token">…</entry>
   {
+    first: `\\"' >`,
     link: /(?:\\?["'])?(?: [^<>\r\n]{0,200}[^/<>])?>/y,
     lead: behind(/<(?:[\w-]{1,40}:)?|<[\w:]{1,40} (?:name|key)=\\?["']/),
     read: readXml,
   },
   // The same, escaped for HTML or by Go's JSON
   {
+    first: '&\\',
     link: /(?:&gt;|\\u003e)(?!\s)/iy,
     lead: behind(/(?:&lt;|\\u003c)(?:[\w-]{1,40}:)?/i),
     read: readUntil(/&lt;|\\u003c|[\r\n]/gi),
   },
   // A part of a multipart form
   {
+    first: `${QUOTES}\r\n`,
     link: sticky`${QUOTE}?(?:${NEW_LINE}Content-[^\r\n\\]{1,80}){0,3}${NEW_LINE}{2}`,
     lead: behind(/\bname=\\{0,15}"?/),
     read: readUntil(pattern('g')`${NEW_LINE}(?:--|$)`),
   },
   // PHP's serialize, a comparison in a quoted source line, and console.table
   {
+    first: `${NAME_ENDS}=!`,
     link: sticky`${QUOTE};s:\d{1,9}:|${NAME_END}${GAP}(?:[=!]==?|│)${GAP}(?=["'])`,
     read: readUnlessName,
   },
   // --token … and ['--token', '…']
-  { link: sticky` {1,8}(?![\s<-])|${QUOTE}, ?(?=${QUOTE}[^-])`, name: /^-/, read: readValue },
+  {
+    first: `${QUOTES} `,
+    link: sticky` {1,8}(?![\s<-])|${QUOTE}, ?(?=${QUOTE}[^-])`,
+    name: /^-/,
+    read: readValue,
+  },
   // ('token', '…') and [token, …], but not a longer list of names
   {
+    first: `${QUOTES},`,
     link: sticky`${QUOTE},${SPACE}(?!${QUOTED_WORD},${SPACE}${QUOTE})(?=\[|b?${QUOTE})|, (?=${LAST_BARE_ITEM})`,
     lead: behind(/(?:[[({] ?|^[ \t]{0,200}(?=b?["']))(?:b?\\{0,15}["'])?/),
     read: readUnlessName,
   },
   // A flat list of names and values, as in Node's rawHeaders
-  { link: NEXT_IN_LIST, name: /^x-|(?:cookie|authorization|api-key)$/i, read: readUnlessName },
-  { link: NEXT_IN_LIST, read: readIfRandom },
+  {
+    first: QUOTES,
+    link: NEXT_IN_LIST,
+    name: /^x-|(?:cookie|authorization|api-key)$/i,
+    read: readUnlessName,
+  },
+  { first: QUOTES, link: NEXT_IN_LIST, read: readIfRandom },
   // SQL's PASSWORD '…', and sentences like it
-  { link: / (?=["'][^\s"'])/y, name: /^(?:password|api key)$/i, read: readValue },
+  { first: ' ', link: / (?=["'][^\s"'])/y, name: /^(?:password|api key)$/i, read: readValue },
   // "Added cookie sid=…" and <Cookie sid=…>
-  { link: / [\w.-]{1,80}=(?![=\s])/y, name: /^cookie$/i, read: readCookieInSentence },
+  { first: ' ', link: / [\w.-]{1,80}=(?![=\s])/y, name: /^cookie$/i, read: readCookieInSentence },
   // Bearer …, unless a short word follows
   {
+    first: ' %+',
     link: /(?: {1,8}|%20|\+)(?=["']?[\w+/~-])(?![a-z]{1,5}\b(?![.+/~-]\w))/iy,
     name: /^bearer$/i,
     read: readUnlessSentence,
   },
   // "Authorization header: …", "Password for ana: …", "secret (base64): …"
   {
+    first: ' ',
     link: /(?: (?:header|value|provided|received|used|is|was|for (?:user )?\S{1,80}|\(\w{1,20}\))){1,2}: /y,
     read: readUnlessSentence,
   },
   // Two columns
-  { link: /\t{1,8}(?=\S{1,512}(?:[\r\n]|$))/y, lead: behind(/^/), read: readUnlessSentence },
+  {
+    first: '\t',
+    link: /\t{1,8}(?=\S{1,512}(?:[\r\n]|$))/y,
+    lead: behind(/^/),
+    read: readUnlessSentence,
+  },
   // setToken('…'), "with token …", and the cells of a table, but not a list of package versions
   {
+    first: '("\'` \t|',
     link: /\((?=\\?["'])|["'`]?(?: is| was| set to| {0,80}(?:[|│]|->))?[ \t]{1,80}/y,
     name: /(?<!-\d+\.\d+\.\d+)$/,
     read: readIfRandom,
   },
 ];
+
+export const formsOpenedBy = byCharacter(FORMS, ({ first }) => first);

@@ -1,2 +1,2 @@
-export { type MaskedText, maskSecrets, maskText } from './mask';
+export { createMasker, type MaskedText, type Masker, maskSecrets, maskText } from './mask';
 export { MASK } from './scan';

@@ -3,9 +3,9 @@ import { withoutColour } from './colour';
 import { CREDENTIALS } from './credentials';
 import { NAMED_VALUE } from './namedValues';
 import { PRIVATE_KEY } from './privateKeys';
-import { findSavedKeys } from './savedKeys';
+import { savedKeyRules } from './savedKeys';
 import { MASK } from './scan';
-import { createScanner } from './scanner';
+import { createScanner, findByRules } from './scanner';
 import { joinOverlaps, replaceSpans } from './spans';
 import { findUnprefixedKeys, TOKENS } from './tokens';
 
@@ -19,7 +19,7 @@ interface Masked {
   count: number;
 }
 
-const findByRules = createScanner([
+const FIXED_RULES = createScanner([
   NAMED_VALUE,
   PRIVATE_KEY,
   ...Object.values(TOKENS),
@@ -27,15 +27,24 @@ const findByRules = createScanner([
 ]);
 
 /** For display and copying: secrets are replaced and colour codes are removed. */
+export type Masker = (text: string) => Masked;
+
+/** One masker serves many texts, so that a fleet's keys are prepared only once. */
+export function createMasker(savedKeys: readonly string[]): Masker {
+  const scanner = createScanner(savedKeyRules(savedKeys), FIXED_RULES);
+  return (text) => {
+    const plain = withoutColour(text);
+    const secrets = joinOverlaps([
+      findUnprefixedKeys(plain),
+      findInAddresses(plain),
+      findByRules(scanner, plain),
+    ]).filter(({ start, end }) => end - start !== MASK.length || !plain.startsWith(MASK, start));
+    return { text: replaceSpans(plain, secrets, MASK) as MaskedText, count: secrets.length };
+  };
+}
+
 export function maskText(text: string, savedKeys: readonly string[]): Masked {
-  const plain = withoutColour(text);
-  const secrets = joinOverlaps([
-    findSavedKeys(plain, savedKeys),
-    findUnprefixedKeys(plain),
-    findInAddresses(plain),
-    findByRules(plain),
-  ]).filter(({ start, end }) => end - start !== MASK.length || !plain.startsWith(MASK, start));
-  return { text: replaceSpans(plain, secrets, MASK) as MaskedText, count: secrets.length };
+  return createMasker(savedKeys)(text);
 }
 
 /** As `maskText`, but a text with no secret comes back untouched, colour codes included. */

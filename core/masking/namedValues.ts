@@ -1,13 +1,13 @@
+import { alphabetLike, runEnd, runStart } from './characters';
 import { placeAt } from './field';
-import { FORMS } from './forms';
+import { formsOpenedBy } from './forms';
 import { kindOfName, NAME_STEMS, type NameKind } from './names';
 import { lookBack, matchesAt, skip, type Span } from './scan';
 import type { Rule } from './scanner';
 import { looksRandom } from './words';
 
 const LONGEST_NAME = 80;
-const START_OF_NAME = /(?<=([\w.-]{0,80}))/y;
-const REST_OF_NAME = /[\w.-]*/y;
+const NAME_CHARACTERS = alphabetLike(/[\w.-]/);
 /** The letters of `\n` or `%3F` before a name are no part of it. */
 const ESCAPE = /\\(?:[nrt]|u00[\da-f]{2})|%[\da-f]{2}/iy;
 /** Names that are written as two words. */
@@ -21,7 +21,7 @@ const knownKinds = new Map<string, NameKind | null>();
 const MOST_KNOWN = 500;
 
 function readNamedValue(text: string, stem: number): Span {
-  const end = skip(REST_OF_NAME, text, stem);
+  const end = runEnd(NAME_CHARACTERS, text, stem);
   const start = Math.max(nameStart(text, stem), end - LONGEST_NAME);
   const name = text.slice(start, end);
   const kind = kindOf(name);
@@ -39,13 +39,15 @@ function kindOf(name: string): NameKind | null {
 }
 
 function nameStart(text: string, stem: number): number {
-  const start = stem - lookBack(START_OF_NAME, text, stem).length;
-  if (text[start - 1] === ' ') return start - lookBack(FIRST_WORD, text, start).length;
-  return start > 0 ? Math.max(start, Math.min(stem, skip(ESCAPE, text, start - 1))) : 0;
+  const start = runStart(NAME_CHARACTERS, text, stem, Math.max(0, stem - LONGEST_NAME));
+  const before = text.charAt(start - 1);
+  if (before === ' ') return start - lookBack(FIRST_WORD, text, start).length;
+  if (before !== '\\' && before !== '%') return start;
+  return Math.max(start, Math.min(stem, skip(ESCAPE, text, start - 1)));
 }
 
 function readValueAfter(text: string, at: Span, name: string, kind: NameKind): Span | null {
-  for (const form of FORMS) {
+  for (const form of formsOpenedBy(text.charCodeAt(at.end))) {
     const index = skip(form.link, text, at.end);
     if (index === at.end || form.name?.test(name) === false) continue;
     if (form.lead && !matchesAt(form.lead, text, at.start)) continue;

@@ -1,3 +1,4 @@
+import { alphabetLike, runStart } from './characters';
 import { endOf, lookBack, matchFrom, pattern, skip, type Span } from './scan';
 import type { Rule } from './scanner';
 
@@ -9,7 +10,7 @@ const LINE_BREAK_BEFORE = pattern('y')`(?<=(${LINE_BREAK}))`;
 const HEADER_LINE = /(?:Proc-Type|DEK-Info|Version|Comment): [^\r\n\\]*/y;
 /** A long run of base64, or a short one that is all that its line holds. */
 const BODY_LINE = /(?:[A-Za-z\d+=]|\\?\/){20,80}|[A-Za-z\d+/=]{1,19}(?=[\r\n"'\\…]|\.\.\.|$)/y;
-const BODY_CHARACTER = /[A-Za-z\d+/=\r\n\\]/;
+const BODY_CHARACTERS = alphabetLike(/[A-Za-z\d+/=\r\n\\]/);
 
 /** The body of a PEM private key, also where the log has lost its start or its end. */
 export const PRIVATE_KEY: Rule = { cues: ['-----BEGIN', '-----END'], read: readBody };
@@ -35,8 +36,7 @@ function bodyEnd(text: string, start: number): number {
 }
 
 function bodyBefore(text: string, marker: number): Span {
-  let start = marker;
-  while (BODY_CHARACTER.test(text.charAt(start - 1))) start -= 1;
+  let start = runStart(BODY_CHARACTERS, text, marker);
   // The walk back may have run into the last word of the line above the key.
   if (start > 0) start = skip(/[A-Za-z\d]{0,19}(?=[\r\n])/y, text, start);
   return { start: skip(LINE_BREAK, text, start), end: beforeLineBreak(text, marker) };

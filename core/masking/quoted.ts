@@ -1,7 +1,8 @@
 import { anyOf, endOf, matchesAt, matchFrom, pattern, skip, type Enclosed } from './scan';
 
 /** A quotation mark, under any depth of escaping and in the encodings of HTML, URLs and .NET. */
-export const QUOTE = /\\{0,15}(?:["'`“”‘’]|\\u002[27])|&quot;|&#(?:34|0?39|x27);|%2[27]/;
+export const QUOTE =
+  /["'`“”‘’]|\\(?:\\{0,14}["'`“”‘’]|\\{0,15}u002[27])|&(?:quot|#34|#0?39|#x27);|%2[27]/;
 
 const QUOTE_HERE = pattern('y')`"{3}(?!")|'{3}(?!')|""(?=[\w•])|${QUOTE}`;
 const CLOSERS: Record<string, string> = { '“': '”', '‘': '’' };

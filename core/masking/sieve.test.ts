@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { BLOCK, BLOCK_LENGTH } from './block';
-import { createSieve } from './sieve';
+import { createSieve, sift } from './sieve';
 
 const CUES = ['key', 'pass', 'token', ' -u', 'sk_live_', '-----BEGIN'];
-const sift = createSieve(CUES.map((cue) => ({ cue })));
+const sieve = createSieve(CUES.map((cue) => ({ cue })));
 
 function sifted(text) {
   const found = [];
-  sift(text, ({ cue }, index) => found.push(`${cue}@${index}`));
+  sift(sieve, text, ({ cue }, index) => found.push(`${cue}@${index}`));
   return found.sort();
 }
 
@@ -34,6 +34,15 @@ test('it finds what a plain search finds, after any script and across the end of
     ),
     { seed: 1, numRuns: 3000 },
   );
+});
+
+test('a sieve that is built on another finds short and foreign cues too, and leaves it alone', () => {
+  const found = [];
+  const wider = createSieve([{ cue: 'k1' }, { cue: 'clé-7' }, { cue: '4f9a0c' }], sieve);
+  const text = 'k1 clé-7 4f9a0c key';
+  sift(wider, text, ({ cue }, index) => found.push(`${cue}@${index}`));
+  expect(found.sort()).toEqual(['4f9a0c@9', 'clé-7@3', 'k1@0', 'key@16']);
+  expect(sifted(text)).toEqual(['key@16']);
 });
 
 test('it keeps nothing of the text', () => {

@@ -1,109 +1,114 @@
-import { BLOCK, BLOCK_LENGTH, loadBlock, wipeBlock } from './block';
+import { BLOCK_LENGTH, loadBlock, wipeBlock } from './block';
+import { ASCII } from './characters';
+import { findMarked, mark } from './fours';
 
-// Text is read two characters at a time. Each cue is known by two neighbouring pairs, its window,
-// and has one window for where it stands at an even index and one for an odd. Patterns take several
-// times as long on real logs: the cues' letters are too common for the engine to skip ahead.
+// Each cue is known by three of its characters. Wherever it stands, those are the first or the last
+// three of a four that starts at an even place. Patterns take several times as long on real logs:
+// the cues' letters are too common for the engine to skip ahead.
 
 interface Cued {
-  /** ASCII text, three characters or longer, that matches in any case. */
+  /** Three or more ASCII characters match in any case. An unusual cue gets a pass of its own. */
   cue: string;
 }
 
-interface Window<Item> {
+interface Entry<Item> {
   item: Item;
-  /** Where in the cue it starts. It may reach past either end, where any character fits. */
+  /** Where in the cue its three characters start. */
   offset: number;
+}
+
+export interface Sieve<Item> {
+  byThree: ReadonlyMap<number, Entry<Item>[]>;
+  unusual: Item[];
 }
 
 type OnCue<Item> = (item: Item, index: number) => void;
 
-/** Windows are sorted into groups, one for each bit of a number. */
-const GROUPS = 32;
 const CASE_BIT = 0x20;
-/** Two ASCII characters, without their case. */
-const PAIR = 0x5f5f;
-const ANY_CHARACTER = Array.from({ length: 0x60 }, (_, code) => code);
+const CASELESS_THREE = 0x5f5f5f;
+const ANY_CHARACTER = [...Array(0x60).keys()].filter((code) => !(code & CASE_BIT));
 const RAREST_FIRST = 'zqjxkvwyb-_:gfhmp./udclrsnioate ';
+const RANKS = ASCII.map((character) => RAREST_FIRST.indexOf(character.toLowerCase()));
+const USUAL_CUE = /^[ -~]{3,}$/;
+/** Blocks overlap, so that any three characters are in one with their neighbours. */
+const STRIDE = BLOCK_LENGTH - 4;
 
-/** Gives a function that reports each place where an item's cue stands, in one pass for them all. */
-export function createSieve<Item extends Cued>(
-  items: readonly Item[],
-): (text: string, onCue: OnCue<Item>) => void {
-  const groups = groupWindows(items);
-  const openedBy = groupsByPair(groups, 0);
-  const closedBy = groupsByPair(groups, 2);
-  const block = BLOCK;
+/** A sieve for these items, and for those of `base`. */
+export function createSieve<Item extends Cued>(items: Item[], base?: Sieve<Item>): Sieve<Item> {
+  const byThree = new Map(base?.byThree);
+  const unusual = [...(base?.unusual ?? [])];
+  for (const item of items) {
+    if (USUAL_CUE.test(item.cue)) {
+      const offset = startOfRarestThree(item.cue);
+      const three = markAround(item.cue, offset);
+      byThree.set(three, [...(byThree.get(three) ?? []), { item, offset }]);
+    } else unusual.push(item);
+  }
+  return { byThree, unusual };
+}
 
-  function confirm(found: number, text: string, at: number, onCue: OnCue<Item>): void {
-    for (let left = found; left !== 0; left &= left - 1) {
-      for (const { item, offset } of groups[GROUPS - 1 - Math.clz32(left & -left)] ?? []) {
+/** Reports each place where an item's cue stands, in one pass for them all. */
+export function sift<Item extends Cued>(
+  sieve: Sieve<Item>,
+  text: string,
+  onCue: OnCue<Item>,
+): void {
+  for (let start = 0; start < text.length; start += STRIDE) siftBlock(sieve, text, start, onCue);
+  wipeBlock();
+  for (const item of sieve.unusual) {
+    for (let at = text.indexOf(item.cue); at >= 0; at = text.indexOf(item.cue, at + 1)) {
+      onCue(item, at);
+    }
+  }
+}
+
+function siftBlock<Item extends Cued>(
+  { byThree }: Sieve<Item>,
+  text: string,
+  start: number,
+  onCue: OnCue<Item>,
+): void {
+  const from = Math.max(0, start - 1);
+  const { bytes, byteCount, indexAt } = loadBlock(text.slice(from, from + BLOCK_LENGTH));
+  for (const marked of findMarked(byteCount)) {
+    for (let place = Math.max(0, marked); place <= marked + 1; place += 1) {
+      const entries = byThree.get(threeOf(bytes[place], bytes[place + 1], bytes[place + 2]));
+      if (!entries) continue;
+      const at = from + indexAt(place);
+      if (at < start || at >= start + STRIDE) continue;
+      for (const { item, offset } of entries) {
         if (standsAt(text, at - offset, item.cue)) onCue(item, at - offset);
       }
     }
   }
-
-  /** The hot loop. It takes, and gives, the groups that the last pair has opened. */
-  function siftBlock(text: string, start: number, opened: number, onCue: OnCue<Item>): number {
-    const piece = text.slice(start, start + BLOCK_LENGTH);
-    loadBlock(piece);
-    for (let at = 0, end = piece.length; at < end; at += 4) {
-      const four = block[at >> 2] ?? 0;
-      const first = four & PAIR;
-      const second = (four >> 16) & PAIR;
-      const across = opened & (closedBy[first] ?? 0);
-      const within = (openedBy[first] ?? 0) & (closedBy[second] ?? 0);
-      if (across !== 0) confirm(across, text, start + at - 2, onCue);
-      if (within !== 0) confirm(within, text, start + at, onCue);
-      opened = openedBy[second] ?? 0;
-    }
-    return opened;
-  }
-
-  return (text, onCue) => {
-    let opened = 0;
-    for (let start = 0; start < text.length; start += BLOCK_LENGTH) {
-      opened = siftBlock(text, start, opened, onCue);
-    }
-    wipeBlock();
-  };
 }
 
-/** Short cues let the most through, so they are dealt out first, each to a group of its own. */
-function groupWindows<Item extends Cued>(items: readonly Item[]): Window<Item>[][] {
-  const windows = [...items]
-    .sort((a, b) => a.cue.length - b.cue.length)
-    .flatMap((item) => {
-      const offset = startOfRarestThree(item.cue);
-      return [
-        { item, offset },
-        { item, offset: offset - 1 },
-      ];
-    });
-  return Array.from({ length: GROUPS }, (_, group) =>
-    windows.filter((_window, number) => number % GROUPS === group),
-  );
-}
-
+/** Near the end, where keys differ, but not at an end, beside which any character may stand. */
 function startOfRarestThree(cue: string): number {
-  const rank = (at: number): number => RAREST_FIRST.indexOf(cue.charAt(at).toLowerCase());
-  const sums = Array.from(cue.slice(2), (_, at) => rank(at) + rank(at + 1) + rank(at + 2));
-  return sums.indexOf(Math.min(...sums));
+  const margin = cue.length < 5 ? 0 : 1;
+  let rarest = Math.max(margin, cue.length - 10);
+  for (let at = rarest + 1; at + 3 + margin <= cue.length; at += 1) {
+    if (commonness(cue, at) < commonness(cue, rarest)) rarest = at;
+  }
+  return rarest;
 }
 
-/** For each pair: the groups in which a window has it at `place`. */
-function groupsByPair(groups: Window<Cued>[][], place: number): Int32Array {
-  const table = new Int32Array(PAIR + 1);
-  groups.forEach((windows, group) => {
-    for (const { item, offset } of windows) {
-      for (const low of codesAt(item.cue, offset + place)) {
-        for (const high of codesAt(item.cue, offset + place + 1)) {
-          const pair = (low | (high << 8)) & PAIR;
-          table[pair] = (table[pair] ?? 0) | (1 << group);
-        }
-      }
-    }
-  });
-  return table;
+function commonness(cue: string, start: number): number {
+  let sum = 0;
+  for (let at = start; at < start + 3; at += 1) sum += RANKS[cue.charCodeAt(at)] ?? 0;
+  return sum;
+}
+
+/** Marks each four that holds the cue's three characters from `at` on, and gives those three. */
+function markAround(cue: string, at: number): number {
+  const three = threeOf(cue.charCodeAt(at), cue.charCodeAt(at + 1), cue.charCodeAt(at + 2));
+  for (const previous of codesAt(cue, at - 1)) mark(previous | (three << 8));
+  for (const next of codesAt(cue, at + 3)) mark(three | (next << 24));
+  return three;
+}
+
+function threeOf(first = 0, second = 0, third = 0): number {
+  return (first | (second << 8) | (third << 16)) & CASELESS_THREE;
 }
 
 function codesAt(cue: string, index: number): number[] {

@@ -1,3 +1,4 @@
+import { alphabetLike } from './characters';
 import { skip, type Span } from './scan';
 import type { Rule } from './scanner';
 import { findStretches } from './stretches';
@@ -48,11 +49,12 @@ export const TOKENS: Record<string, Rule> = {
   vault: token('hvs. hvb.', URL_SAFE_BASE64),
 };
 
+const HEX_DIGITS = alphabetLike(/[\da-f]/);
 const UNPREFIXED_LENGTH = 256;
 
 /** Before 1.6 an Appwrite key was 256 hex digits. */
 export function findUnprefixedKeys(text: string): Span[] {
-  return findStretches(text, '0123456789abcdef', UNPREFIXED_LENGTH).filter(
+  return findStretches(text, HEX_DIGITS, UNPREFIXED_LENGTH).filter(
     ({ start, end }) => end - start === UNPREFIXED_LENGTH,
   );
 }

@@ -1,3 +1,4 @@
+import { createMasker } from '../masking';
 import { HOUR, MINUTE } from '../model';
 import { groupByCause } from './grouping';
 import { maskRun } from './run';
@@ -31,7 +32,7 @@ const run = (age, details = {}) =>
       errors: 'TypeError: total is not a function',
       ...details,
     },
-    [],
+    createMasker([]),
   );
 const refused = { errors: 'Error: connect ECONNREFUSED 10.0.0.4:5432' };
 

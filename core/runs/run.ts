@@ -1,5 +1,5 @@
 import { causeHeadline, causeKey } from '../causes';
-import { type MaskedText, maskText } from '../masking';
+import type { MaskedText, Masker } from '../masking';
 import {
   type Execution,
   type ExecutionStatus,
@@ -35,11 +35,11 @@ const STUCK_GRACE = 5 * MINUTE;
 /** A slice of a string can keep the whole megabyte behind it alive. A copy cannot. */
 const detached = (text: string): string => text.split('').join('');
 
-export function maskRun(execution: Execution, savedKeys: readonly string[]): Run {
+export function maskRun(execution: Execution, mask: Masker): Run {
   const { errors: rawErrors, logs: rawLogs, requestPath: rawPath, ...facts } = execution;
-  const errors = maskText(rawErrors, savedKeys);
-  const logs = maskText(rawLogs, savedKeys);
-  const path = maskText(rawPath, savedKeys);
+  const errors = mask(rawErrors);
+  const logs = mask(rawLogs);
+  const path = mask(rawPath);
   return {
     ...facts,
     requestPath: path.text,

@@ -1,4 +1,4 @@
-import { type Execution, maskRun, type Run, ServerError } from '@midwatch/core';
+import { createMasker, type Execution, maskRun, type Run, ServerError } from '@midwatch/core';
 import { perRuntime } from '../runtime';
 import { serversOf } from '../servers';
 import { readSavedKeys } from '../servers/keys';
@@ -20,6 +20,7 @@ export const maskerOf = perRuntime((runtime): (() => Promise<MaskRun>) => {
     const savedKeys = await readSavedKeys(runtime).catch(() => {
       throw new ServerError({ kind: 'keyMissing' });
     });
-    return (execution) => maskRun(execution, savedKeys);
+    const mask = createMasker(savedKeys);
+    return (execution) => maskRun(execution, mask);
   };
 });

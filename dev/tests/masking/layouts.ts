@@ -7,6 +7,7 @@ export const LAYOUTS: Record<string, string[]> = {
     'Authorization: «Bearer §»\nHost: a.test',
     'AUTHORIZATION:«bearer §»',
     'api-key-1.2.3: §',
+    'sent the token:\n«Qm7ZtLw0xKc9»\nand waited',
     '2027-01-07 INFO Authorization: «Bearer §» status=401',
     'Authorization: «AWS4-HMAC-SHA256 Credential=a/b, SignedHeaders=host, Signature=§»\nDate: now',
     'sent Authorization: «Digest username="app", response="§"»\nok',
