@@ -1,7 +1,8 @@
 import fc from 'fast-check';
-import { causeHeadline, causeKey } from './cause';
+import { readCause } from './cause';
 
-const keyOf = (errors: string) => causeKey({ errors, httpCode: 500 });
+const keyOf = (errors: string) => readCause({ errors, httpCode: 500 }).key;
+const headlineOf = (errors: string) => readCause({ errors }).headline;
 /** Each «a|b» gives one text with a and another with b. */
 const bothOf = (text: string) =>
   [0, 1].map((side) => text.replace(/«([^»]*)»/g, (_, choice) => choice.split('|')[side]));
@@ -103,22 +104,22 @@ test.each([
   ["/a.rb:1:in `/': divided by 0 (ZeroDivisionError)", 'ZeroDivisionError: divided by 0'],
   ['starting\n2027-01-07 03:00:00 could not reach the bank\nbye', 'could not reach the bank'],
 ])('the headline of %j is %j', (errors, headline) => {
-  expect(causeHeadline(errors)).toBe(headline);
+  expect(headlineOf(errors)).toBe(headline);
 });
 
 test('a headline leaves out the error code that Appwrite appends', () => {
-  expect(causeHeadline('Executor gone\\nError Code: 500')).toBe('Executor gone');
+  expect(headlineOf('Executor gone\\nError Code: 500')).toBe('Executor gone');
 });
 
 test('runs with no output have no headline, and group by their HTTP code', () => {
-  expect(causeHeadline(' \n')).toBe('');
+  expect(headlineOf(' \n')).toBe('');
   expect(keyOf(' \n')).toBe(keyOf(''));
-  expect(causeKey({ errors: '', httpCode: 502 })).not.toBe(keyOf(''));
+  expect(readCause({ errors: '', httpCode: 502 }).key).not.toBe(keyOf(''));
 });
 
 test('timeouts that differ only in milliseconds are one cause', () => {
-  const keys = [900012, 900047, 900103].map((ms) =>
-    causeKey({ errors: `Operation timed out after ${ms} milliseconds`, httpCode: 0 }),
+  const keys = [900012, 900047, 900103].map(
+    (ms) => readCause({ errors: `Operation timed out after ${ms} milliseconds`, httpCode: 0 }).key,
   );
   expect(new Set(keys).size).toBe(1);
 });
@@ -151,7 +152,7 @@ test('any output gives a short key, and a headline unless it is blank', () => {
   fc.assert(
     fc.property(output, (errors) => {
       expect(keyOf(errors).length).toBeLessThan(2500);
-      expect(causeHeadline(errors) === '').toBe(errors.trim() === '');
+      expect(headlineOf(errors) === '').toBe(errors.trim() === '');
     }),
     { seed: 1, numRuns: 300 },
   );

@@ -10,8 +10,28 @@ const FRAME_PATTERNS = {
 };
 
 /** Frames of the runtime and of packages, which many unrelated faults pass through. */
-const LIBRARY =
-  /node_modules|node:|(?:site|dist)-packages|\/lib\/python|<frozen|\/vendor\/|\/gems\/|\/lib\/ruby\/|<internal:|dart:|package:|ext:|deno\.land|\((?:<anonymous>|native|index )|\/server\/src\/server\.|^(?:javax?|jdk|sun|kotlinx?|okhttp3|io\.appwrite|com\.(?:google|fasterxml)|System|Microsoft|runtime|net\/http)\.|^panic$/;
+const LIBRARY_PLACES = [
+  'node_modules',
+  'node:',
+  'site-packages',
+  'dist-packages',
+  '/lib/python',
+  '<frozen',
+  '/vendor/',
+  '/gems/',
+  '/lib/ruby/',
+  '<internal:',
+  'dart:',
+  'package:',
+  'ext:',
+  'deno.land',
+  '(<anonymous>',
+  '(native',
+  '(index ',
+  '/server/src/server.',
+];
+const LIBRARY_NAME =
+  /^(?:(?:javax?|jdk|sun|kotlinx?|okhttp3|io\.appwrite|com\.(?:google|fasterxml)|System|Microsoft|runtime|net\/http)\.|panic$)/;
 /** Ruby gives a built-in method the file and line of its caller. */
 const RUBY_BUILT_IN =
   /\.rb (?:\w+[#.])?(?:\W+|fetch|Integer|Float|each|map|sum|read|open|require)$/;
@@ -21,15 +41,23 @@ export function frameOf(line: string): string | null {
   for (const framePattern of Object.values(FRAME_PATTERNS)) {
     const frame = framePattern.exec(line)?.slice(1).join(' ').trim();
     if (frame === undefined) continue;
-    return LIBRARY.test(frame) || RUBY_BUILT_IN.test(frame) ? '' : withoutPosition(frame);
+    return isLibrary(frame) ? '' : withoutPosition(frame);
   }
   return null;
 }
 
+/** Hermes finds plain text many times faster than it scans with a pattern. */
+function isLibrary(frame: string): boolean {
+  return (
+    LIBRARY_PLACES.some((place) => frame.includes(place)) ||
+    LIBRARY_NAME.test(frame) ||
+    (frame.includes('.rb ') && RUBY_BUILT_IN.test(frame))
+  );
+}
+
 /** Folders, line numbers and generated names all change from one deployment to the next. */
 function withoutPosition(frame: string): string {
-  return frame
-    .split(/[\s(){]+/)
+  return (frame.match(/[^\s(){]+/g) ?? [])
     .map((part) => part.slice(part.lastIndexOf('/') + 1).replace(/\?.*|[:$]\d+|^\d+$/g, ''))
     .filter(Boolean)
     .join(' ');

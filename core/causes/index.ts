@@ -1,1 +1,1 @@
-export { causeHeadline, causeKey } from './cause';
+export { causeHeadline, causeKey, readCause } from './cause';

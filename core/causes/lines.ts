@@ -47,9 +47,9 @@ const ROLES: [RegExp, LineRole][] = [
 ];
 
 export function readLines(errors: string): Line[] {
-  return withoutColour(bothEnds(errors.trim()))
-    .replace(QUOTED_SOURCE, '')
-    .split(/\r?\n/)
+  const text = withoutColour(bothEnds(errors.trim()));
+  return (text.includes('^') ? text.replace(QUOTED_SOURCE, '') : text)
+    .split('\n')
     .flatMap((line) => readLine(line.slice(0, LONGEST_LINE).trimEnd()));
 }
 
@@ -64,8 +64,11 @@ function bothEnds(text: string): string {
 
 function readLine(line: string): Line[] {
   if (line === '') return [];
-  const [, rubyFrame, message, type = 'Error'] = RUBY_ERROR.exec(line) ?? [];
-  if (rubyFrame) return [{ role: 'error', text: `${type}: ${message}` }, ...readLine(rubyFrame)];
+  const rubyError = line.includes(':in ') && RUBY_ERROR.exec(line);
+  if (rubyError) {
+    const [, topFrame = '', message, type = 'Error'] = rubyError;
+    return [{ role: 'error', text: `${type}: ${message}` }, ...readLine(topFrame)];
+  }
   const frame = frameOf(line);
   if (frame !== null) return [{ role: 'frame', text: frame }];
   const text = line.trim().replace(LOG_PREFIX, '') || line.trim();

@@ -1,4 +1,4 @@
-import { causeKey, maskSecrets } from '@midwatch/core';
+import { maskSecrets, readCause } from '@midwatch/core';
 import { readCases } from './cases';
 
 const runs = readCases<{ errors: string; httpCode: number; group: string }>('grouping');
@@ -16,8 +16,8 @@ function pairwiseF1(keys: string[]): number {
 }
 
 test('the labelled runs group as labelled, masked or not', () => {
-  expect(pairwiseF1(runs.map(causeKey))).toBe(1);
+  expect(pairwiseF1(runs.map((run) => readCause(run).key))).toBe(1);
   expect(
-    pairwiseF1(runs.map((run) => causeKey({ ...run, errors: maskSecrets(run.errors, []) }))),
+    pairwiseF1(runs.map((run) => readCause({ ...run, errors: maskSecrets(run.errors, []) }).key)),
   ).toBe(1);
 });
