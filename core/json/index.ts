@@ -1,3 +1,4 @@
 export { outlineJson, type OutlineLine, summariseJson } from './outline';
-export { MAX_JSON_DEPTH, parseJson } from './parseJson';
+export { parseJson } from './parseJson';
+export { MAX_JSON_DEPTH } from './plainJson';
 export { stringifyJson } from './stringifyJson';

@@ -19,6 +19,12 @@ describe('parseJson', () => {
     expect(parseJson(`[12345678901234567890,${text}]`)).toEqual([12345678901234567890n, value]);
   });
 
+  it('keeps every digit of a lone long integer at the deepest level, both ways', () => {
+    const levels = MAX_JSON_DEPTH / 2;
+    const text = `${'{"a":[1,'.repeat(levels)}-9007199254740993${']}'.repeat(levels)}`;
+    expect(stringifyJson(parseJson(text))).toBe(text);
+  });
+
   it('leaves digits and brackets inside strings alone', () => {
     const texts = ['9223372036854775807', `\\"${nested(200)}`, 'ends in a backslash \\', '"1e999"'];
     expect(parseJson(JSON.stringify(texts))).toEqual(texts);

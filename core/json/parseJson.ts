@@ -1,7 +1,5 @@
 import type { JsonValue } from '../model';
-
-/** Appwrite nests related documents three deep, which takes under a dozen levels. */
-export const MAX_JSON_DEPTH = 64;
+import { isPlainJson, MAX_JSON_DEPTH } from './plainJson';
 
 /** A literal that is shorter than this and has no exponent is exact, and below FIRST_TICKET. */
 const LONG_LITERAL = 16;
@@ -12,6 +10,16 @@ const FIRST_TICKET = 1e15;
  * for malformed text, and a RangeError past MAX_JSON_DEPTH or for a figure too large for a double.
  */
 export function parseJson(text: string): JsonValue {
+  try {
+    const value: JsonValue = JSON.parse(text);
+    if (isPlainJson(value)) return value;
+  } catch {
+    // Engines differ in what they throw for deep nesting, so the exact reading names the fault.
+  }
+  return parseExactly(text);
+}
+
+function parseExactly(text: string): JsonValue {
   const { ticketed, figures } = setLongFiguresAside(text);
   if (figures.length === 0) return JSON.parse(text);
   return JSON.parse(ticketed, (_key, value: JsonValue) =>

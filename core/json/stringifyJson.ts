@@ -1,5 +1,6 @@
 import { type NumberStringifier, stringify } from 'lossless-json';
 import type { JsonValue } from '../model';
+import { isPlainJson } from './plainJson';
 
 /** Written out in digits, a float such as 1e20 would be read back as an integer. */
 const largeFloats: NumberStringifier = {
@@ -9,5 +10,8 @@ const largeFloats: NumberStringifier = {
 
 /** The inverse of parseJson: a bigint is written as its bare digits. */
 export function stringifyJson(value: JsonValue, indent?: number): string {
-  return stringify(value, undefined, indent, [largeFloats]) ?? 'null';
+  const text = isPlainJson(value)
+    ? JSON.stringify(value, undefined, indent)
+    : stringify(value, undefined, indent, [largeFloats]);
+  return text ?? 'null';
 }
