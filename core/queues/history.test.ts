@@ -92,3 +92,12 @@ it('comes back from storage as it went in', () => {
     { seed: 1, numRuns: 30 },
   );
 });
+
+it.each([[[0, '7']], [[0, null]], ['07'], [undefined]])(
+  'refuses the stored points %j',
+  (failed) => {
+    expect(packedQueueHistorySchema.safeParse({ origin: 0, stretches: [], failed }).success).toBe(
+      false,
+    );
+  },
+);

@@ -30,7 +30,10 @@ function unpack(packed: readonly number[], origin: number): Point[] {
   return points;
 }
 
-const pointsSchema = z.array(z.number());
+/** A fleet stores over 100,000 figures, too many to give each a schema of its own. */
+const pointsSchema = z.custom<number[]>(
+  (points) => Array.isArray(points) && points.every((figure) => typeof figure === 'number'),
+);
 
 export const packedQueueHistorySchema = z
   .object({ origin: z.number(), stretches: z.array(pointsSchema), failed: pointsSchema })
