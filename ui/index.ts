@@ -29,4 +29,5 @@ export { type ColorName, SPACE, type Tone, TOUCH_TARGET, usePalette } from './th
 export { ThemeProvider } from './theme/ThemeProvider';
 export { defineStrings } from './words/defineStrings';
 export * from './words/format';
+export * from './words/intlFormats';
 export { useNow } from './words/useNow';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Line, Path, Rect, Text, type TextProps } from 'react-native-svg';
 import { FONT_FAMILIES, type Tone, usePalette } from '../theme/theme';
-import { formatClock, formatNumber } from '../words/format';
+import { formatClock, formatNumber } from '../words/intlFormats';
 import type { Scale } from './scale';
 import {
   areaPath,

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import { Text } from '../text/Text';
-import { formatClockSeconds, formatNumber } from '../words/format';
+import { formatClockSeconds, formatNumber } from '../words/intlFormats';
 import { Plot, type PlotProps } from './Plot';
 import { axisLevels, linearScale } from './scale';
 import { clipStretches, nearestPoint } from './series';

@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next';
+import { formatNumber } from './intlFormats';
 
 const i18n = createInstance();
 // React draws text as text, so there is nothing to escape.
@@ -8,6 +9,8 @@ void i18n.init({
   initAsync: false,
   interpolation: { escapeValue: false },
 });
+// The built-in format makes an Intl.NumberFormat for each new figure, and keeps them all.
+i18n.services.formatter?.add('number', formatNumber);
 
 type WithoutPlural<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
 
