@@ -47,6 +47,24 @@ const forbid = (...group) => ({
   ],
 });
 
+/** Node and Chromium have these, so no test would show that a phone does not. */
+const missingOnPhones = [
+  'toSorted',
+  'throwIfAborted',
+  'Array.fromAsync',
+  'Map.groupBy',
+  'Object.groupBy',
+  'Intl.DisplayNames',
+  'Intl.ListFormat',
+  'Intl.Locale',
+  'Intl.PluralRules',
+  'Intl.RelativeTimeFormat',
+  'Intl.Segmenter',
+].map((name) => {
+  const [property, object] = name.split('.').reverse();
+  return { ...(object && { object }), property, message: 'React Native on Hermes lacks it.' };
+});
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'test-results', 'playwright-report'] },
   expo,
@@ -66,6 +84,10 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
     },
+  },
+  {
+    files: ['{core,client,state,ui,features,mobile}/**'],
+    rules: { 'no-restricted-properties': ['error', ...missingOnPhones] },
   },
   {
     files: ['core/**', 'client/**'],
