@@ -8,6 +8,7 @@ import {
   ServerError,
 } from '@midwatch/core';
 import { z } from 'zod/v3';
+import { parseHttpDate } from '../http/httpDate';
 import { requestedWaitMs } from '../http/rateLimit';
 import type { HttpReply } from '../http/transport';
 import type { Timing } from '../ServerClient';
@@ -104,7 +105,7 @@ function readError(text: string): ErrorBody {
 }
 
 function timingOf({ roundTripMs, headers }: HttpReply): Timing {
-  const serverSec = Date.parse(headers.date ?? '') / SECOND;
+  const serverSec = parseHttpDate(headers.date) / SECOND;
   const phoneSec = Math.floor(Date.now() / SECOND);
   return { roundTripMs, behindPhoneSec: Number.isNaN(serverSec) ? null : phoneSec - serverSec };
 }

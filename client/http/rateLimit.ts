@@ -1,4 +1,5 @@
 import { HOUR, MINUTE, pauseLeftMs, SECOND, type Snapshot } from '@midwatch/core';
+import { parseHttpDate } from './httpDate';
 import type { HttpReply } from './transport';
 
 const WAIT_IF_NOT_TOLD = MINUTE;
@@ -6,11 +7,11 @@ const LONGEST_WAIT = HOUR;
 
 /** How long a 429 asks us to wait. A stated time is read against the server's own clock. */
 export function requestedWaitMs({ headers }: HttpReply): number {
-  const { date = '', 'retry-after': retryAfter, 'x-ratelimit-reset': resetAt } = headers;
-  const serverNow = Date.parse(date) || Date.now();
+  const { date, 'retry-after': retryAfter, 'x-ratelimit-reset': resetAt } = headers;
+  const serverNow = parseHttpDate(date) || Date.now();
   const told = [
     Number(retryAfter) * SECOND,
-    Date.parse(retryAfter ?? '') - serverNow,
+    parseHttpDate(retryAfter) - serverNow,
     Number(resetAt) * SECOND - serverNow,
   ].find((wait) => wait >= 0);
   return Math.min(told ?? WAIT_IF_NOT_TOLD, LONGEST_WAIT);

@@ -37,6 +37,13 @@ describe('a health reply', () => {
     expect(behindPhoneSec).toBeGreaterThanOrEqual(90);
     expect((await answered(200, pass).health('db')).behindPhoneSec).toBeNull();
   });
+
+  it.each(['Saturday, 09-Jan-27 03:00:00 GMT', 'Sat Jan  9 03:00:00 2027', '0'])(
+    'reads no clock from the Date header %j',
+    async (date) => {
+      expect((await answered(200, pass, { date }).health('db')).behindPhoneSec).toBeNull();
+    },
+  );
 });
 
 describe('something else answering', () => {
