@@ -40,20 +40,13 @@ export function createAppwriteClients({
 
   return (connection) => {
     const api = createApi(connection, {
-      ...sharedWith(connection),
       transport,
       inPhoneSlot,
       allowLoopbackHttp,
+      ...sharedWith(connection),
     });
-    return {
-      ...accessCalls(api),
-      ...healthCalls(api),
-      ...queueCalls(api),
-      ...functionCalls(api),
-      ...databaseCalls(api),
-      ...storageCalls(api),
-      ...userCalls(api),
-      ...writeCalls(api),
-    };
+    const watching = Object.assign(accessCalls(api), healthCalls(api), queueCalls(api));
+    const browsing = Object.assign(databaseCalls(api), storageCalls(api), userCalls(api));
+    return Object.assign(watching, functionCalls(api), browsing, writeCalls(api));
   };
 }

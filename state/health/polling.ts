@@ -6,7 +6,6 @@ import {
   pauseLeftMs,
   SECOND,
   type Server,
-  type ServerStatus,
 } from '@midwatch/core';
 import {
   type QueryFilters,
@@ -41,6 +40,11 @@ function isRoundDue(runtime: Runtime, serverId: string, last: QueryState<null>):
   );
 }
 
+function isSpared(runtime: Runtime, serverId: string): boolean {
+  const server = findServer(runtime, serverId);
+  return !server || server.kind === 'cloud' || isFailing(runtime, server);
+}
+
 function roundQuery(
   runtime: Runtime,
   serverId: string,
@@ -60,8 +64,7 @@ function roundQuery(
       return null;
     },
     refetchInterval: () => {
-      const server = findServer(runtime, serverId);
-      const spared = !server || server.kind === 'cloud' || isFailing(runtime, server);
+      const spared = intervalMs < FLEET_INTERVAL_MS && isSpared(runtime, serverId);
       const pauseMs = pauseLeftMs(snapshotOf(runtime, serverId), Date.now());
       // A timer may fire a little early, and a round that starts within the pause is skipped.
       return Math.max(spared ? FLEET_INTERVAL_MS : intervalMs, pauseMs + SECOND);
@@ -90,8 +93,9 @@ function poll({ queryClient }: Runtime, query: QueryObserverOptions<null>): () =
 export function watchFleet(runtime: Runtime): () => void {
   const polls = new Map<string, () => void>();
   function follow(servers: Server[]): void {
-    const statusOf = (server: Server): ServerStatus => verdictOf(runtime, server).status;
-    const worstFirst = [...servers].sort((a, b) => compareStatuses(statusOf(a), statusOf(b)));
+    const worstFirst = servers
+      .map((server) => ({ id: server.id, status: verdictOf(runtime, server).status }))
+      .sort((a, b) => compareStatuses(a.status, b.status));
     const ids = new Set(worstFirst.map(({ id }) => id));
     for (const [id, stop] of polls) {
       if (ids.has(id)) continue;
