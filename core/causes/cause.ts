@@ -1,4 +1,4 @@
-import { type Fault, readFault } from './fault';
+import { readFault } from './fault';
 import { templateOf } from './template';
 
 interface FailedOutput {
@@ -26,16 +26,8 @@ export function readCause({ errors, httpCode }: FailedOutput): Cause {
   );
   return {
     key: [fault?.frame || (httpCode ?? 0), ...new Set(templates)].join('\n'),
-    headline: headlineOf(fault),
+    headline: fault?.headline.replace(ERROR_CODE_SUFFIX, '') ?? '',
   };
-}
-
-function headlineOf(fault: Fault | null): string {
-  return fault?.headline.replace(ERROR_CODE_SUFFIX, '') ?? '';
-}
-
-export function causeHeadline(errors: string): string {
-  return headlineOf(readFault(errors));
 }
 
 export function causeKey(output: FailedOutput): string {

@@ -1,7 +1,7 @@
 import { type Line, type LineRole, readLines } from './lines';
 
 /** What an error output says went wrong. */
-export interface Fault {
+interface Fault {
   headline: string;
   /** Every line that helps to tell this fault from another. */
   messages: string[];

@@ -1,1 +1,1 @@
-export { causeHeadline, causeKey, readCause } from './cause';
+export { causeKey, readCause } from './cause';

@@ -1,4 +1,4 @@
-import { causeHeadline, causeKey } from '../causes';
+import { readCause } from '../causes';
 import type { MaskedText, Masker } from '../masking';
 import {
   type Execution,
@@ -40,15 +40,14 @@ export function maskRun(execution: Execution, mask: Masker): Run {
   const errors = mask(rawErrors);
   const logs = mask(rawLogs);
   const path = mask(rawPath);
+  const cause = readCause({ errors: errors.text, httpCode: facts.httpCode });
   return {
     ...facts,
     requestPath: path.text,
     output: { errors: errors.text, logs: logs.text },
     secretCount: errors.count + logs.count + path.count,
-    cause: isUnfinished(facts)
-      ? NO_RESULT_CAUSE
-      : detached(causeKey({ errors: errors.text, httpCode: facts.httpCode })),
-    headline: detached(causeHeadline(errors.text)),
+    cause: isUnfinished(facts) ? NO_RESULT_CAUSE : detached(cause.key),
+    headline: detached(cause.headline),
   };
 }
 
