@@ -3,15 +3,15 @@ import { BLOCK } from './block';
 // A "four" is four neighbouring bytes of the block, without their case, as one number.
 
 const CASELESS_PAIR = 0x5f5f;
-const SLOT_SHIFT = 4;
+const SPREAD = 37;
 
 /** Several fours share a slot, so a mark says only that a place is worth a closer look. */
-const marks = new Uint8Array(0x8000 << SLOT_SHIFT);
+const marks = new Uint8Array(slotOf(CASELESS_PAIR, CASELESS_PAIR) + 1);
 // The bundler reads an import through a getter at each use.
 const block = BLOCK;
 
 function slotOf(firstPair: number, secondPair: number): number {
-  return firstPair ^ (secondPair << SLOT_SHIFT);
+  return firstPair * SPREAD + secondPair;
 }
 
 export function mark(four: number): void {
