@@ -71,6 +71,7 @@ test.each([
   'panic: runtime error: invalid memory address\n\ngoroutine 1 [running]:\nmain.(*Shop).«Pay|Refund»(0x0)\n\t/app/main.go:3 +0x26',
   "/app/main.rb:3:in `fetch': key not found: :«total|email» (KeyError)",
   'PDOException: SQLSTATE[«23000|42S02»]',
+  'keyNotFound(CodingKeys(stringValue: "«total|email»", intValue: nil), Context(codingPath: []))',
   '  + Exception Group Traceback (most recent call last):\n  |   File "/a.py", line 1, in a\n  | ExceptionGroup: x (1 sub-exception)\n  +-+---------------- 1 ----------------\n    | «ValueError|KeyError»: 1',
   'Process exited with code «1|137»',
   'run failed\n«the disk is full|no such customer»',

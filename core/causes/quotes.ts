@@ -3,6 +3,7 @@ import { anyWord, pattern } from '../masking/scan';
 const NAME_LABEL = anyWord(`
   error exception attribute arguments? column field key property variable module scope found schema
   message msg err reason type code status level host option param(?:eter)? method function table
+  CodingKeys.stringValue
 `);
 const DATA_LABEL = anyWord(`
   data text value input string literal entry parsing parse convert got received given user username

@@ -58,5 +58,10 @@ export const CREDENTIALS: Record<string, Rule> = {
   telegramBot: after(':AA', /(?<=\d{8}:AA)([\w-]{30}[\w-]*)/y),
   basic: after('Basic ', /([A-Za-z\d+/]{12}[A-Za-z\d+/=]*)/y, looksRandom),
   sql: after('IDENTIFIED ', /(?:with \w{1,40} )?by '([^'\r\n]*)/iy),
+  phpDatabase: after(
+    '__construct(',
+    /(?<=(?:PDO|mysqli)->__construct\()(?:'[^'\n]{0,200}', ){2}'(.{1,200}?)(?='[,)])/y,
+  ),
+  vaultRole: after('secret_id', /\W{1,8}([\da-f]{8}-[\da-f-]{27})/iy),
   commands: { cues: [' -u', ' --user', ' -p', ' -a'], read: readFlag },
 };

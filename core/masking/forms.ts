@@ -4,6 +4,7 @@ import {
   readBackwards,
   readBlock,
   readCookieInSentence,
+  readDuplicateEntry,
   type Reader,
   readEscapedBlock,
   readFolded,
@@ -78,6 +79,19 @@ export const FORMS: Form[] = [
   },
   // A source line that gives the type too: `token: str = '…'`
   { first: ':', link: /: (?:str|[Ss]tring) = (?=["'])/y, read: readValue },
+  // Swift's dump, which repeats an optional value on the next line
+  {
+    first: ':',
+    link: /: Optional\("(?=[^\n]{0,4096}\n {1,200}- some: ")/y,
+    read: readUntil(/"$/gm),
+  },
+  // An address and what went wrong with it: Post "https://a.test/token": EOF
+  {
+    first: `:"'\\`,
+    link: /(?:\\{0,15}["'])?: (?=\w)/y,
+    lead: behind(/https?:\/\/[\w.:/%~-]{1,300}\//),
+    read: readIfRandom,
+  },
   // token: …, "token": …, token=…, [token] => …, but not the host in http://token:80
   {
     first: `${NAME_ENDS}=`,
@@ -99,6 +113,23 @@ export const FORMS: Form[] = [
     name: /(?:Cookie|Secret|Password|(?:Access|Refresh|Auth|Bearer)Token|ApiKey)$/,
     read: readMember,
   },
+  // The command in an error of ioredis: { name: 'auth', args: […] }
+  {
+    first: QUOTES,
+    link: sticky`${QUOTE},${SPACE}${QUOTE}?args${QUOTE}?: ?(?=\[)`,
+    name: /^auth$/i,
+    read: readValue,
+  },
+  // A field that pydantic has refused
+  {
+    first: '\r\n',
+    link: /\r?\n {2}[^\n]{1,200}? \[type=\w{1,40}, input_value=(?=["'])/y,
+    lead: behind(/^/),
+    read: readValue,
+  },
+  // A duplicate in PostgreSQL, `Key (token)=(…)`, and in MySQL
+  { first: '),', link: /(?:, \w{1,63}){0,8}\)=(?=\()/y, read: readValue },
+  { first: "'", link: /'/y, lead: behind(/' for key '/), read: readDuplicateEntry },
   // { value: …, name: 'token' }
   { first: `"'`, link: /["'](?=\s{0,80}\})/y, read: readBackwards },
   // <name>token</name><value>…</value>

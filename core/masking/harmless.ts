@@ -10,6 +10,8 @@ const PLACEHOLDER = anyWord('redacted filtered hidden masked empty missing nil n
 /** Values that say that there is no secret, or that it is hidden already. */
 const NO_SECRET = pattern('i')`^${anyOf([
   /(?:yes|no)(?:[)\r\n]|$)/,
+  // A range of a package's versions
+  /["'][\^~]\d{1,3}\.\d{1,3}\.\d{1,3}["']/,
   // A template and a parameter's type, in a quoted source line
   /(?:`|f["'])(?:\w{1,12} )?\$?\{[a-z_.]{1,60}\}["'`]|(?:str|string)(?:\)(?::| ->| \{)|, \w{1,40}: (?:str|int|bool|number))/,
   // A parameter of an SQL statement, and a line and column after a file's name

@@ -1,5 +1,6 @@
 import { findInAddresses } from './addresses';
 import { withoutColour } from './colour';
+import { findInColumns } from './columns';
 import { CREDENTIALS } from './credentials';
 import { NAMED_VALUE } from './namedValues';
 import { PRIVATE_KEY } from './privateKeys';
@@ -37,6 +38,7 @@ export function createMasker(savedKeys: readonly string[]): Masker {
     const secrets = joinOverlaps([
       findUnprefixedKeys(plain),
       findInAddresses(plain),
+      findInColumns(plain),
       findByRules(scanner, plain),
     ]).filter(({ start, end }) => end - start !== MASK.length || !plain.startsWith(MASK, start));
     return { text: replaceSpans(plain, secrets, MASK) as MaskedText, count: secrets.length };

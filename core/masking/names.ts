@@ -13,7 +13,7 @@ export type NameKind = 'secret' | 'likely' | 'holder' | 'possible' | 'generic';
 
 /** Every name of interest holds one of these. */
 export const NAME_STEMS =
-  'auth key secret token pass pwd bearer cookie jwt sess cred sig code= code% code_'.split(' ');
+  'auth key secret token pass pwd _pw bearer cookie jwt sess cred sig code= code% code_'.split(' ');
 
 const SECRET_KEY = pattern()`${anyWord(`
   api access account admin app application appwrite auth client consumer crypto deploy dev
@@ -52,7 +52,7 @@ const NAME_KINDS: [RegExp, NameKind | null][] = [
   [/(?:^|_)(?:page|next|continuation|cancel|cancellation|sync)_token$/, 'possible'],
   [pattern()`(?:^|_)(?:invalid|expired|missing|unexpected|has|is|no)_.*${SECRET}$`, 'possible'],
   [pattern()`${SECRET}${SAME_THING}|(?:^|_)set_(?:key|session)$`, 'secret'],
-  [pattern()`(?:${SECRET}s|(?:^|_|db|pg|ssh|smtp)(?:pass|pwd))${SAME_THING}`, 'likely'],
+  [pattern()`(?:${SECRET}s|(?:^|_|db|pg|ssh|smtp)(?:pass|pwd)|_pw)${SAME_THING}`, 'likely'],
   [pattern()`(?:^|_)(?:auth|authentication|credentials?|creds)${SAME_THING}`, 'holder'],
   [pattern()`_${FACT}$|(?:^|_)${HARMLESS_KEY}_key$`, null],
   [/^x_.*_key$/, 'likely'],

@@ -66,6 +66,13 @@ export const readBackwards: Reader = (text, index, field) => {
   return value && !text.slice(value.end, index).includes('{') ? value : null;
 };
 
+const DUPLICATE_ENTRY = /(?<=Duplicate entry ('[^\n]{1,256}?' for key '))/y;
+
+export const readDuplicateEntry: Reader = (text, _index, field) => {
+  const { length } = lookBack(DUPLICATE_ENTRY, text, field.start);
+  return length > 0 ? readValue(text, field.start - length, field) : null;
+};
+
 function holdsSecret(text: string, index: number, { kind }: Field): boolean {
   return kind === 'secret' || (kind !== 'generic' && looksRandom(peekAt(text, index)));
 }

@@ -1,19 +1,16 @@
 import type { Rule } from './scanner';
 
-/** This much of either end of a key gives it away, so a key that the log cut short is found too. */
-const ANCHOR_LENGTH = 24;
+/** A key is looked for in pieces this long, so one that the log cut or wrapped is found too. */
+const ANCHOR_LENGTH = 20;
 
 /** URL encoders disagree on which punctuation they leave alone. */
 const LEFT_BY_URL_ENCODERS = ["!'()*~", '~', '~/', '*', ''];
 const PUNCTUATION = /[ -,/:-@[-^`{-~]/g;
 
-/** One rule for each end of each key, in each of its spellings. */
+/** One rule for each spelling of each key. */
 export function savedKeyRules(savedKeys: readonly string[]): Rule[] {
   const keys = savedKeys.map((key) => key.trim()).filter(Boolean);
-  return [...new Set(keys.flatMap(spellings))].flatMap((key) => {
-    const offsets = key.length > ANCHOR_LENGTH ? [0, key.length - ANCHOR_LENGTH] : [0];
-    return offsets.map((offset) => anchoredAt(offset, key));
-  });
+  return [...new Set(keys.flatMap(spellings))].map(ruleFor);
 }
 
 function spellings(key: string): string[] {
@@ -32,13 +29,19 @@ function spellings(key: string): string[] {
   return [key, inJson, inJson.replaceAll('/', '\\/'), ...inUrls];
 }
 
-/** Finds the anchor, with as much of its key as stands on either side of it. */
-function anchoredAt(offset: number, key: string): Rule {
+function anchorsOf(key: string): string[] {
+  return Array.from({ length: Math.ceil(key.length / ANCHOR_LENGTH) }, (_, number) =>
+    key.slice(0, (number + 1) * ANCHOR_LENGTH).slice(-ANCHOR_LENGTH),
+  );
+}
+
+/** Finds an anchor, with as much of its key as stands on either side of it. */
+function ruleFor(key: string): Rule {
   return {
-    cues: [key.slice(offset, offset + ANCHOR_LENGTH)],
+    cues: anchorsOf(key),
     read: (text, found, anchor) => {
       if (!text.startsWith(anchor, found)) return null;
-      const origin = found - offset;
+      const origin = found - key.indexOf(anchor);
       let start = found;
       let end = found + anchor.length;
       while (start > origin && text[start - 1] === key[start - 1 - origin]) start -= 1;

@@ -1,4 +1,4 @@
-/** Repeated on one line, each of these makes a careless pattern read the text again and again. */
+/** Repeated, each of these makes a careless pattern read the text again and again. */
 export const AWKWARD_UNITS = {
   'one long word': 'a',
   'names with no value': 'token ',
@@ -12,6 +12,7 @@ export const AWKWARD_UNITS = {
   'flags with no command': ' -u ',
   'colour codes': '\x1b[0ma',
   'starts of tokens': 'eyJ-',
+  'tables with no rows': '│ token │\n┼\n',
 };
 
 /** Decoded from bytes, as a reply is, so that the engine holds it as one flat string. */

@@ -58,6 +58,9 @@ export const LAYOUTS: Record<string, string[]> = {
     '[Password, §]\n[User, ana]',
   ],
   javascript: [
+    "command: { name: 'auth', args: [« 'default', '§' »] }",
+    '{"command":{"name":"auth","args":[«"§"»]},"n":1}',
+    "│ (index) │ token │ n │ apiKey │\n├───┼───┼───┼───┤\n│ 0 │ '§' │ 1 │ null │\r\n│ 1 │   │ 2 │  §  │\n└───┴───┘",
     '{ token: "§", ok: true }',
     "{ auth: { user: 'mailer', pass: '§' }, port: 587 }",
     "{ auth: '«ana:§»', path: '/' }",
@@ -70,6 +73,7 @@ export const LAYOUTS: Record<string, string[]> = {
     "{ [Symbol(token)]: '§', n: 1 }",
   ],
   python: [
+    "smtp_password\n  String should have at least 40 characters [type=string_too_short, input_value='§', input_type=str]",
     "Cookie(version=0, name='sid', value='§', port=None)",
     '<Cookie sid=«0§» for a.test/>',
     "{'secret': OrderedDict(«[('a', '§'), ('b', '§')]»), 'n': 1}",
@@ -88,6 +92,9 @@ export const LAYOUTS: Record<string, string[]> = {
     "{'secret': '«§ '\n           '§»',\n 'n': 1}",
   ],
   php: [
+    '[PHP_AUTH_USER] => ana\n[PHP_AUTH_PW] => §\n[REQUEST_METHOD] => GET',
+    "#0 /app/db.php(4): PDO->__construct('pgsql:host=db', 'app', '§', Array)",
+    "1062 Duplicate entry '§' for key 'sessions.token'",
     raw`"array(1) {\n  [\"token\"]=>\n  string(8) \"§\"\n}"`,
     'Array\n(\n    [token] => Array\n        («\n            [0] => §\n        »)\n\n    [n] => 1\n)',
     'Array ( [password] => § [user] => ana )',
@@ -100,11 +107,15 @@ export const LAYOUTS: Record<string, string[]> = {
     raw`{"dsn":"mysql:\/\/app:§@db.test\/shop"}`,
   ],
   ruby: [
+    'DETAIL:  Key (reset_token)=(§) already exists.',
+    'Key (token, user_id)=(«§, 7») is not present',
     '{password: "§", "token" => "§", n: 1}',
     '#<struct Login user="ana", password="§">',
     '---\n:password: §\n:user: ana',
   ],
   go: [
+    'login {"role_id": "r1", "secret_id": "«0b1c7e52-93aa-4d10-8c2f-5e6d7a8b9c01»"}',
+    '{"https://a.test/token": "§", "/prod/db/password": §}',
     '&http.Cookie{Name:"sid", Value:"§", Path:"/"}',
     'map[password:§ user:ana]',
     '(main.Config) {\n Password: (string) (len=10) "§",\n DB: (int) 4\n}',
@@ -134,6 +145,7 @@ export const LAYOUTS: Record<string, string[]> = {
     'jdbc:postgresql://db.test/shop?user=app&password=§&ssl=true',
   ],
   swiftDartDotnet: [
+    '  ▿ apiKey: Optional("«§")\n    - some: "§»"\n  - retries: 3',
     '["token": Optional("§"), "n": 1]',
     'Login(user: "ana", password: "§")',
     '▿ Login\n  - password: "§"\n  - user: "ana"',
@@ -253,6 +265,10 @@ export const LAYOUTS: Record<string, string[]> = {
 };
 
 export const HARMLESS = [
+  'Post "https://login.a.test/oauth/token": context deadline exceeded',
+  raw`{"error":"Get \"https://a.test/v1/secret\": x509: certificate has expired"}`,
+  'POST https://a.test/account/password: EOF',
+  '{"dependencies":{"cookie":"^1.0.2","jsonwebtoken":"~9.0.0"}}',
   'Successfully installed tiktoken-0.7.0 urllib3-2.2.1',
   'GET /shop?code=SUMMER25 and /e?code=ERR_HTTP2_PING&status_code=404',
   'mongodb://a:27017,b:27017/shop?appName=ana@example.com',

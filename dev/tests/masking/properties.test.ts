@@ -86,10 +86,14 @@ test('a saved key survives in no text, plain or encoded', () => {
   );
 });
 
-test('a saved key that the log cut at either end is masked', () => {
+test('a saved key that the log cut at either end, or wrapped, is masked', () => {
   const [key] = fc.sample(stringOf('0123456789abcdef', 256), { seed: 1, numRuns: 1 });
   expect(maskSecrets(`${key.slice(200)} then ${key.slice(0, 40)}…`, [key])).toBe(
     `${MASK} then ${MASK}…`,
+  );
+  expect(maskSecrets(key.slice(1, -1), [key])).toBe(MASK);
+  expect(maskSecrets(key.replace(/.{78}/g, '$&\n'), [key]).split('\n')).toEqual(
+    Array(4).fill(MASK),
   );
 });
 
