@@ -8,8 +8,21 @@ const bothOf = (text: string) =>
   [0, 1].map((side) => text.replace(/«([^»]*)»/g, (_, choice) => choice.split('|')[side]));
 const traceback = (place: string, raised: string) =>
   `Traceback (most recent call last):\n  File "/app/main.py", line «3|41», in ${place}\n    go()\n${raised}`;
+const zodError = (path: string) =>
+  `ZodError: ${JSON.stringify([{ code: 'invalid_type', path: ['user', path], message: 'Required' }], null, 2)}\n    at read (/a.js:1:1)`;
+const pydanticError = (reason: string) =>
+  traceback(
+    'read',
+    `ValidationError: 1 validation error for Cart\ntotal\n  ${reason} [type=x, input_value=1]`,
+  );
+const prismaError = (reason: string) =>
+  `PrismaClientKnownRequestError: \nInvalid invocation:\n\n\n${reason}\n    at save (/a.js:1:1)`;
 
 test.each([
+  '«|try 1 failed\n»Execution timed out.',
+  `SyntaxError: Unexpected token '<', "«<html>\r\n<b|<!DOCTYPE »"... is not valid JSON`,
+  'Error: Coupon not found: «spring-sale|welcome»',
+  "UnicodeDecodeError: 'utf-8' codec can't decode byte «0xe9: invalid continuation|0xff: invalid start» byte",
   'Error: order «8841|ord_XkQzLmWvTbNp» is locked\n    at pay (/app/«a|b»/main.js:«1:2|30:9»)',
   'Error: no account for «ana@example.com|k.ito+7@mail.example.net»',
   'Error: connect ETIMEDOUT «10.0.0.4:5432|2001:db8::5e:5432»',
@@ -56,6 +69,10 @@ test.each([
 test.each([
   'Error: upstream answered «401|503»',
   'Error: HTTP «404|500»',
+  zodError('«email|plan»'),
+  pydanticError('«Field required|Input should be a valid integer»'),
+  prismaError('«Unique|Foreign key» constraint failed'),
+  'GET /a resulted in a «401 Unauthorized|404 Not Found» response:\n{"ok":false}\n#0 /app/a.php(3): get()',
   'Error: «401 Incorrect|429 Incorrect» request',
   'Error: getaddrinfo ENOTFOUND «mail|pay».example.com',
   "Error: Cannot find module '«sharp|./utils»'",
@@ -104,6 +121,20 @@ test.each([
   ['Unhandled exception:\nBad state: none\n#0      a (file:///a.dart:1:1)', 'Bad state: none'],
   ["/a.rb:1:in `/': divided by 0 (ZeroDivisionError)", 'ZeroDivisionError: divided by 0'],
   ['starting\n2027-01-07 03:00:00 could not reach the bank\nbye', 'could not reach the bank'],
+  [zodError('email'), 'ZodError: user.email: Required'],
+  [
+    pydanticError('Field required'),
+    'ValidationError: 1 validation error for Cart total: Field required',
+  ],
+  ['try 1 failed\nExecution timed out.', 'Execution timed out.'],
+  [
+    '{"level":50,"msg":"charge failed","err":{"message":"card declined"}}',
+    'charge failed: card declined',
+  ],
+  [
+    `${traceback('read', "KeyError: 'due'")}\n\nThe above exception was the direct cause of the following exception:\n\n${traceback('main', 'RuntimeError: sync failed')}`,
+    "KeyError: 'due'",
+  ],
 ])('the headline of %j is %j', (errors, headline) => {
   expect(headlineOf(errors)).toBe(headline);
 });

@@ -1,4 +1,5 @@
 import { type Line, type LineRole, readLines } from './lines';
+import { messageAt, wordsOfLogLine } from './message';
 
 /** What an error output says went wrong. */
 interface Fault {
@@ -11,7 +12,8 @@ interface Fault {
 
 const TROUBLE =
   /error|fail|fatal|exception|panic|invalid|cannot|could not|unable|denied|refused|rejected|exceeded|missing|not found|timed? ?out/i;
-const GOES_ON = /(?::|validation errors? for \w+)$/;
+/** The runtime's own last word, whatever the function had logged by then. */
+const TIMED_OUT = 'Execution timed out.';
 const MOST_DETAILS = 4;
 
 /** Null when there is no output. */
@@ -26,16 +28,20 @@ function fromTraceback(lines: Line[]): Fault | null {
   const raised: string[] = [];
   let frame = '';
   let inTraceback = false;
+  let headline = '';
+  let wrapsLast = false;
   lines.forEach((line, index) => {
     if (line.text.startsWith('Traceback (')) inTraceback = true;
     else if (inTraceback && line.role === 'frame') frame = line.text || frame;
     else if (inTraceback && !line.indented) {
-      raised.push([line.text, ...continuation(lines, index)].join(' '));
-      inTraceback = false;
-    }
+      const message = messageAt(lines, index);
+      raised.push(message);
+      if (!wrapsLast) headline = message;
+      inTraceback = wrapsLast = false;
+    } else if (headline && line.text.startsWith('The above exception was')) wrapsLast = true;
   });
-  const headline = raised.at(-1);
-  return headline ? { headline, messages: [...raised.slice(0, 1), headline], frame } : null;
+  const messages = [...raised.slice(0, 1), ...raised.slice(-1)];
+  return headline ? { headline, messages, frame } : null;
 }
 
 /** Other runtimes print the message first. The last error with a stack is what ended the run. */
@@ -43,14 +49,15 @@ function fromStack(lines: Line[]): Fault | null {
   const roles = lines.map((line) => line.role);
   const lastFrame = roles.lastIndexOf('frame');
   const typed = roles.lastIndexOf('error', lastFrame);
-  const untyped = lastFrame < 0 ? -1 : roles.lastIndexOf('text', roles.indexOf('frame'));
+  const lastText = lastFrame < 0 ? -1 : roles.lastIndexOf('text', roles.indexOf('frame'));
+  const above = lines[lastText - 1];
+  const untyped = above?.role === 'text' && above.text.endsWith(':') ? lastText - 1 : lastText;
   // Frames before the only error are a traceback that has lost its first line.
   const index = [typed, roles.lastIndexOf('error'), untyped].find((found) => found >= 0) ?? -1;
-  const error = lines[index];
-  if (!error) return null;
+  if (index < 0) return null;
 
   const after = lines.slice(index + 1);
-  const message = [error.text, ...continuation(lines, index)].join(' ');
+  const message = messageAt(lines, index);
   const rootCause = textsOf(after, 'cause').slice(-1);
   return {
     headline: rootCause[0] ?? message,
@@ -63,15 +70,14 @@ function fromStack(lines: Line[]): Fault | null {
 function fromLog(lines: Line[]): Fault {
   const spoken = lines.filter((line) => line.role !== 'noise' && line.role !== 'frame');
   const texts = (spoken.length > 0 ? spoken : lines).map((line) => line.text);
-  const headline = texts.find((text) => TROUBLE.test(text)) ?? texts.find(Boolean) ?? '';
+  if (texts.at(-1) === TIMED_OUT) return { headline: TIMED_OUT, messages: [TIMED_OUT], frame: '' };
+  const first = texts.find((text) => TROUBLE.test(text)) ?? texts.find(Boolean) ?? '';
   const details = textsOf(lines, 'detail').slice(0, MOST_DETAILS);
-  return { headline, messages: [headline, ...details, ...texts.slice(-1)], frame: '' };
-}
-
-/** A message that ends in a colon goes on below, and so does Pydantic's, with the field at fault. */
-function continuation(lines: Line[], index: number): string[] {
-  const next = lines[index + 1];
-  return GOES_ON.test(lines[index]?.text ?? '') && next?.role === 'text' ? [next.text] : [];
+  return {
+    headline: wordsOfLogLine(first),
+    messages: [first, ...details, ...texts.slice(-1)],
+    frame: '',
+  };
 }
 
 function textsOf(lines: Line[], role: LineRole): string[] {

@@ -34,6 +34,8 @@ const NOISE = {
 };
 /** A line of source or input, known by the carets under it. */
 const QUOTED_SOURCE = /^.*\r?\n(?=[ \t~]*\^[\^~]*\r?$)/gm;
+/** V8 quotes the start of the input, line breaks and all. */
+const QUOTED_JSON = /Unexpected token [^]{1,60}? is not valid JSON/g;
 
 /** The first row that matches a trimmed line gives its role. */
 const ROLES: [RegExp, LineRole][] = [
@@ -47,10 +49,11 @@ const ROLES: [RegExp, LineRole][] = [
 ];
 
 export function readLines(errors: string): Line[] {
-  const text = withoutColour(bothEnds(errors.trim()));
-  return (text.includes('^') ? text.replace(QUOTED_SOURCE, '') : text)
-    .split('\n')
-    .flatMap((line) => readLine(line.slice(0, LONGEST_LINE).trimEnd()));
+  let text = withoutColour(bothEnds(errors.trim()));
+  if (text.includes('^')) text = text.replace(QUOTED_SOURCE, '');
+  if (text.includes('valid JSON'))
+    text = text.replace(QUOTED_JSON, (all) => all.replace(/\s+/g, ' '));
+  return text.split('\n').flatMap((line) => readLine(line.slice(0, LONGEST_LINE).trimEnd()));
 }
 
 function bothEnds(text: string): string {

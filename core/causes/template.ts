@@ -35,6 +35,8 @@ const ECHOES = [
   /(?<=Unexpected token ).*(?= is not valid JSON| in JSON)/g,
   /(?<=unexpected token at |invalid [\w ]{0,24}(?:string|value|input|specified): ).*/gi,
   /(?<=Received type \w+ |Failed to parse time string )\(.*/g,
+  /(?<=\b(?:user|customer|account|order|product|item|post|document|team|coupon) not found: )[\w.-]+$/gi,
+  /(?<=codec can't decode byte).*/g,
   /(?<=Cannot convert ).*(?= to a BigInt)/g,
   /(?<=Duplicate key ).*(?=\(attempted)/g,
   /(?<=No enum constant \S{1,200}\.)[^.]*$/g,
