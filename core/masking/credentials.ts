@@ -3,11 +3,11 @@ import { anyOf, lookBack, matchFrom, secretOf, skip, type Span } from './scan';
 import type { Rule } from './scanner';
 import { looksRandom } from './words';
 
-/** The sticky `rest` follows the cue, and ends with the secret as its one group. */
-function after(cue: string, rest: RegExp, confirm?: (secret: string) => boolean): Rule {
+/** The sticky `rest` follows a cue, and ends with the secret as its one group. */
+function after(cues: string | string[], rest: RegExp, confirm?: (secret: string) => boolean): Rule {
   return {
-    cues: [cue],
-    read: (text, index) => {
+    cues: [cues].flat(),
+    read: (text, index, cue) => {
       const match = matchFrom(rest, text, index + cue.length);
       return match?.[1] && confirm?.(match[1]) !== false ? secretOf(match) : null;
     },
@@ -54,13 +54,25 @@ export const CREDENTIALS: Record<string, Rule> = {
   goMySql: before('@tcp(', /(?<=:([^\s:]{1,128}))/y),
   oracle: after('jdbc:oracle:', /\w{1,8}:\w{1,64}\/([^\s@]{1,128})(?=@)/y),
   slackWebhook: after('hooks.slack.com/', /(?:services|workflows|triggers)\/([\w/]+)/y),
-  discordWebhook: after('.com/api/webhooks/', /\d{1,24}\/([\w-]+)/y),
+  discordWebhook: after(
+    '/webhooks/',
+    /(?<=\.com\/api(?:\/v\d{1,2})?\/webhooks\/)\d{1,24}\/([\w-]+)/y,
+  ),
   telegramBot: after(':AA', /(?<=\d{8}:AA)([\w-]{30}[\w-]*)/y),
   basic: after('Basic ', /([A-Za-z\d+/]{12}[A-Za-z\d+/=]*)/y, looksRandom),
   sql: after('IDENTIFIED ', /(?:with \w{1,40} )?by '([^'\r\n]*)/iy),
   phpDatabase: after(
     '__construct(',
     /(?<=(?:PDO|mysqli)->__construct\()(?:'[^'\n]{0,200}', ){2}'(.{1,200}?)(?='[,)])/y,
+  ),
+  phpRedis: after('->auth(', /'(.{1,200}?)(?='\))/y),
+  smtp: after('AUTH ', /(?:PLAIN|LOGIN|XOAUTH2) ([A-Za-z\d+/]{12}[A-Za-z\d+/=]*)/y),
+  imap: after(' LOGIN ', /(?<=\d LOGIN )\S{1,200} "([^"\r\n]{1,200})/y),
+  openWeather: after('appid=', /([\da-f]{32})\b/y),
+  webKeyParts: after(
+    ['"d"', '"p"', '"q"', '"k"', '"dp"', '"dq"', '"qi"'],
+    /: ?"([\w-]{42,1400})(?=")/y,
+    looksRandom,
   ),
   vaultRole: after('secret_id', /\W{1,8}([\da-f]{8}-[\da-f-]{27})/iy),
   commands: { cues: [' -u', ' --user', ' -p', ' -a'], read: readFlag },

@@ -92,6 +92,14 @@ export const FORMS: Form[] = [
     lead: behind(/https?:\/\/[\w.:/%~-]{1,300}\//),
     read: readIfRandom,
   },
+  // The name of a Python logger, and a part of an ARN
+  {
+    first: ':',
+    link: /:(?=[A-Za-z]{1,40}[\s:=/-])/y,
+    lead: behind(/(?:^(?:DEBUG|INFO|WARNING|ERROR|CRITICAL)|:\d{12}):/),
+    name: /\.|^(?:auth|secret)$/,
+    read: readIfRandom,
+  },
   // token: …, "token": …, token=…, [token] => …, but not the host in http://token:80
   {
     first: `${NAME_ENDS}=`,
@@ -154,6 +162,13 @@ export const FORMS: Form[] = [
     link: sticky`${QUOTE}?(?:${NEW_LINE}Content-[^\r\n\\]{1,80}){0,3}${NEW_LINE}{2}`,
     lead: behind(/\bname=\\{0,15}"?/),
     read: readUntil(pattern('g')`${NEW_LINE}(?:--|$)`),
+  },
+  // The same, as Node prints the streams of form-data
+  {
+    first: '"',
+    link: /"\\r\\n(?:' \+\s{1,200}')?\\r\\n',\s{1,200}(?=["'`])/y,
+    lead: behind(/\bname="/),
+    read: readValue,
   },
   // PHP's serialize, a comparison in a quoted source line, and console.table
   {

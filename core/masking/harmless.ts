@@ -7,9 +7,15 @@ import { looksRandom, startsWithCommonWord } from './words';
 
 const NOTHING = anyWord('null nil none undefined true false nan');
 const PLACEHOLDER = anyWord('redacted filtered hidden masked empty missing nil null array object');
+const SUBJECT = anyWord('the this field password token string value input invalid is');
+const COMPLAINT = /required|expected|(?:must|should) (?:be|contain|have)|too (?:short|small|long)/;
+/** A form's one complaint about a field, which quotes no input. */
+const FIELD_ERROR = pattern()`\[\s*${QUOTE}(?:${SUBJECT}:? ){0,4}${COMPLAINT}(?:[a-z ,.:()<>=]|\b\d{1,3} )*${QUOTE}\s*\]`;
 /** Values that say that there is no secret, or that it is hidden already. */
 const NO_SECRET = pattern('i')`^${anyOf([
   /(?:yes|no)(?:[)\r\n]|$)/,
+  /bearer [[<{]token[\]>}]/,
+  FIELD_ERROR,
   // A range of a package's versions
   /["'][\^~]\d{1,3}\.\d{1,3}\.\d{1,3}["']/,
   // A template and a parameter's type, in a quoted source line

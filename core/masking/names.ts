@@ -50,7 +50,10 @@ const HARMLESS_KEY = anyWord(`
 /** The first row that matches decides. Names are tested as lower_case_words. */
 const NAME_KINDS: [RegExp, NameKind | null][] = [
   [/(?:^|_)(?:page|next|continuation|cancel|cancellation|sync)_token$/, 'possible'],
-  [pattern()`(?:^|_)(?:invalid|expired|missing|unexpected|has|is|no)_.*${SECRET}$`, 'possible'],
+  [
+    pattern()`(?:^|_)(?:invalid|expired|missing|unexpected|unrecognized|has|is|no)_.*${SECRET}$`,
+    'possible',
+  ],
   [pattern()`${SECRET}${SAME_THING}|(?:^|_)set_(?:key|session)$`, 'secret'],
   [pattern()`(?:${SECRET}s|(?:^|_|db|pg|ssh|smtp)(?:pass|pwd)|_pw)${SAME_THING}`, 'likely'],
   [pattern()`(?:^|_)(?:auth|authentication|credentials?|creds)${SAME_THING}`, 'holder'],

@@ -13,7 +13,8 @@ export type Reader = (text: string, index: number, field: Field) => Span | null;
 export const readIfRandom: Reader = (text, index, field) =>
   field.kind === 'secret' ? readValue(text, index, { ...field, kind: 'possible' }) : null;
 
-const HEADER_OR_FIELD = /^(?:x|content|accept|user|cache|if|access)(?:[_-]|name$|id$)/i;
+const HEADER_OR_FIELD =
+  /^(?:x|content|accept|user|cache|if|access)(?:[_-]|name$|id$)|^(?:token_type|expires_in)$/i;
 
 /** `['password', 'email']` lists two names, and `['password', 'hunter']` gives one its value. */
 export const readUnlessName: Reader = (text, index, field) => {

@@ -12,7 +12,7 @@ export const AWKWARD_UNITS = {
   'flags with no command': ' -u ',
   'colour codes': '\x1b[0ma',
   'starts of tokens': 'eyJ-',
-  'tables with no rows': '│ token │\n┼\n',
+  'tiny tables': '│ token │\n┼\n',
 };
 
 /** Decoded from bytes, as a reply is, so that the engine holds it as one flat string. */

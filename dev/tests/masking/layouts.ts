@@ -58,6 +58,9 @@ export const LAYOUTS: Record<string, string[]> = {
     '[Password, §]\n[User, ana]',
   ],
   javascript: [
+    `'Content-Disposition: form-data; name="password"\\r\\n' +\n  '\\r\\n',\n'§',\n[Function]`,
+    '{"kty":"RSA","e":"AQAB","d":"«7§§§§§§»","qi":"«7§§§§§§»"}',
+    "url: 'https://discord.com/api/v10/webhooks/4815162342/§?wait=true'",
     "command: { name: 'auth', args: [« 'default', '§' »] }",
     '{"command":{"name":"auth","args":[«"§"»]},"n":1}',
     "│ (index) │ token │ n │ apiKey │\n├───┼───┼───┼───┤\n│ 0 │ '§' │ 1 │ null │\r\n│ 1 │   │ 2 │  §  │\n└───┴───┘",
@@ -73,6 +76,9 @@ export const LAYOUTS: Record<string, string[]> = {
     "{ [Symbol(token)]: '§', n: 1 }",
   ],
   python: [
+    raw`send: 'AUTH PLAIN «AGFuYQ§»\r\n'`,
+    `> b'KDAE1 LOGIN ana@a.test "§"'`,
+    'DEBUG:app.auth:token=§',
     "smtp_password\n  String should have at least 40 characters [type=string_too_short, input_value='§', input_type=str]",
     "Cookie(version=0, name='sid', value='§', port=None)",
     '<Cookie sid=«0§» for a.test/>',
@@ -92,6 +98,7 @@ export const LAYOUTS: Record<string, string[]> = {
     "{'secret': '«§ '\n           '§»',\n 'n': 1}",
   ],
   php: [
+    "#0 /app/cache.php(7): Redis->auth('§')",
     '[PHP_AUTH_USER] => ana\n[PHP_AUTH_PW] => §\n[REQUEST_METHOD] => GET',
     "#0 /app/db.php(4): PDO->__construct('pgsql:host=db', 'app', '§', Array)",
     "1062 Duplicate entry '§' for key 'sessions.token'",
@@ -239,6 +246,8 @@ export const LAYOUTS: Record<string, string[]> = {
     '"token": {«\na: "§",\nb: "§"\n»}',
   ],
   awkwardValues: [
+    '{"cookie":[«"required","sid=§"»],"password":[«"§ is too short"»]}',
+    'sent cookies: «path=/; sid=§»',
     'DB_PASSWORD=«ab c=§»\nA=1',
     'DB_PASSWORD=«[ab] §»\nA=1',
     'DB_PASSWORD=«ab()§»\nA=1',
@@ -265,6 +274,21 @@ export const LAYOUTS: Record<string, string[]> = {
 };
 
 export const HARMLESS = [
+  'could not renew the token: invalid_client',
+  'could not change the password: AppwriteException: Rate limit exceeded',
+  'check password: crypto/bcrypt: hashedSecret too short',
+  'load private key: x509: failed to parse it',
+  'read secret: operation error SSM: GetParameter',
+  'Invalid token: Incomplete segments',
+  'no access to arn:aws:secretsmanager:eu-west-1:123456789012:secret:shop/db',
+  'OperationalError: unrecognized token: "3x"',
+  "{ fieldErrors: { password: [ 'String must contain at least 8 character(s)' ] } }",
+  '{"errors":{"token":["This field is required."]}}',
+  '    at createSecretKey (node:internal/crypto/keys:601:9)\n    at getToken (auth.js:112:15)',
+  'INFO:google.auth:Refreshing credentials',
+  'Fields [refresh_token, expires_in] are required',
+  'send it as Authorization: Bearer <token>',
+  'Bearer authentication failed for /v2/carts',
   'Post "https://login.a.test/oauth/token": context deadline exceeded',
   raw`{"error":"Get \"https://a.test/v1/secret\": x509: certificate has expired"}`,
   'POST https://a.test/account/password: EOF',

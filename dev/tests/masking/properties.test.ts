@@ -120,6 +120,7 @@ test.each([
   '0a'.repeat(128),
   `dynamic_eyJ${RANDOM}.${RANDOM}.${RANDOM}`,
   `ephemeral_eyJ${RANDOM}`,
+  `re_${RANDOM.slice(0, 8)}_${RANDOM.slice(0, 24)}`,
   `SG.${RANDOM.slice(0, 22)}.${RANDOM}`,
   ...['sk-ant-api03-', 'github_pat_', 'glpat-', 'AIza', 'npm_', 'whsec_', 'hf_', 'rk_live_'].map(
     (prefix) => prefix + RANDOM,
