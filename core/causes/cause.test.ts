@@ -21,6 +21,7 @@ const prismaError = (reason: string) =>
 test.each([
   '«|try 1 failed\n»Execution timed out.',
   `SyntaxError: Unexpected token '<', "«<html>\r\n<b|<!DOCTYPE »"... is not valid JSON`,
+  'Could not charge «Ana|Bo»:\nCardDeclined: no funds\n    at pay (/a.js:1:1)',
   'Error: Coupon not found: «spring-sale|welcome»',
   "UnicodeDecodeError: 'utf-8' codec can't decode byte «0xe9: invalid continuation|0xff: invalid start» byte",
   'Error: order «8841|ord_XkQzLmWvTbNp» is locked\n    at pay (/app/«a|b»/main.js:«1:2|30:9»)',
@@ -133,8 +134,9 @@ test.each([
   ],
   [
     `${traceback('read', "KeyError: 'due'")}\n\nThe above exception was the direct cause of the following exception:\n\n${traceback('main', 'RuntimeError: sync failed')}`,
-    "KeyError: 'due'",
+    "RuntimeError: sync failed (KeyError: 'due')",
   ],
+  ['{"msg":"sync failed","err":"refused","status":503}', 'sync failed: refused: 503'],
 ])('the headline of %j is %j', (errors, headline) => {
   expect(headlineOf(errors)).toBe(headline);
 });

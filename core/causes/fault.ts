@@ -35,10 +35,11 @@ function fromTraceback(lines: Line[]): Fault | null {
     else if (inTraceback && line.role === 'frame') frame = line.text || frame;
     else if (inTraceback && !line.indented) {
       const message = messageAt(lines, index);
+      const wrapped = wrapsLast ? raised.at(-1) : '';
+      headline = wrapped?.includes(': ') ? `${message} (${wrapped})` : message;
       raised.push(message);
-      if (!wrapsLast) headline = message;
       inTraceback = wrapsLast = false;
-    } else if (headline && line.text.startsWith('The above exception was')) wrapsLast = true;
+    } else if (line.text.startsWith('The above exception was')) wrapsLast = true;
   });
   const messages = [...raised.slice(0, 1), ...raised.slice(-1)];
   return headline ? { headline, messages, frame } : null;
@@ -50,8 +51,7 @@ function fromStack(lines: Line[]): Fault | null {
   const lastFrame = roles.lastIndexOf('frame');
   const typed = roles.lastIndexOf('error', lastFrame);
   const lastText = lastFrame < 0 ? -1 : roles.lastIndexOf('text', roles.indexOf('frame'));
-  const above = lines[lastText - 1];
-  const untyped = above?.role === 'text' && above.text.endsWith(':') ? lastText - 1 : lastText;
+  const untyped = isQuotedReply(lines, lastText) ? lastText - 1 : lastText;
   // Frames before the only error are a traceback that has lost its first line.
   const index = [typed, roles.lastIndexOf('error'), untyped].find((found) => found >= 0) ?? -1;
   if (index < 0) return null;
@@ -64,6 +64,11 @@ function fromStack(lines: Line[]): Fault | null {
     messages: [message, ...rootCause, ...textsOf(after, 'detail').slice(0, MOST_DETAILS)],
     frame: textsOf(after, 'frame').find(Boolean) ?? '',
   };
+}
+
+function isQuotedReply(lines: Line[], index: number): boolean {
+  const above = lines[index - 1];
+  return above?.role === 'text' && above.text.endsWith('response:');
 }
 
 /** Plain log lines: the first that reports trouble, and the last word on it. */

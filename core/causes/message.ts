@@ -4,13 +4,14 @@ const VALIDATION_COUNT = /validation errors? for \w+$/;
 const MOST_LINES = 3;
 const LINES_OF_AN_ISSUE = 24;
 const ISSUE_PATH = /"path": ?\[([^\]]*)\]/;
-const SAID_IN_JSON = /"(?:msg|message|error)": ?"((?:[^"\\]|\\.)+)"/g;
+const SAID_IN_JSON =
+  /"(?:msg|message|err|error|reason|status|statusCode)": ?(?:"((?:[^"\\]|\\.)+)"|(\d+))/g;
 
 /** The message that starts at a line, with what belongs to it in the lines below. */
 export function messageAt(lines: Line[], index: number): string {
   const first = lines[index]?.text ?? '';
   const below = lines.slice(index + 1, index + LINES_OF_AN_ISSUE);
-  if (first.endsWith(': [')) return first.slice(0, -1) + (firstZodIssue(below) || '[');
+  if (first.endsWith('ZodError: [')) return first.slice(0, -1) + (firstZodIssue(below) || '[');
   if (VALIDATION_COUNT.test(first)) return `${first} ${firstPydanticIssue(below)}`.trim();
 
   let message = first;
@@ -27,9 +28,11 @@ export function wordsOfLogLine(line: string): string {
 }
 
 function saidInJson(json: string): string[] {
-  return [...new Set(Array.from(json.matchAll(SAID_IN_JSON), ([, words = '']) => words))].map(
-    (words) => words.replaceAll('\\"', '"'),
-  );
+  return [
+    ...new Set(
+      Array.from(json.matchAll(SAID_IN_JSON), ([, words, figure = '']) => words ?? figure),
+    ),
+  ].map((words) => words.replaceAll('\\"', '"'));
 }
 
 function firstZodIssue(lines: Line[]): string {
