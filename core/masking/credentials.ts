@@ -1,3 +1,4 @@
+import { kindOfName } from './names';
 import { readQuoted } from './quoted';
 import { anyOf, lookBack, matchFrom, secretOf, skip, type Span } from './scan';
 import type { Rule } from './scanner';
@@ -45,12 +46,21 @@ function readFlag(text: string, index: number): Span | null {
     : { start, end: skip(SHELL_WORD, text, start) };
 }
 
+const FIELD_ABOVE = /(?<=^([\w.-]{1,80})\r?\n {2}[^\n]{1,300})/my;
+
+/** Pydantic names a field on one line, and quotes its input at the end of the next. */
+const readRefusedInput: Rule['read'] = (text, index, cue) =>
+  kindOfName(lookBack(FIELD_ABOVE, text, index)) === 'secret'
+    ? readQuoted(text, index + cue.length)
+    : null;
+
 /** Secrets that have no name, but whose place in an address or a command gives them away. */
 export const CREDENTIALS: Record<string, Rule> = {
   encodedUrl: before(
     '%40',
     /(?<=%3A%2F%2F[\w.-]{0,128}%3A(?!\d{1,5}%2F|%2F)([\w.%~!*-]{1,256}))/iy,
   ),
+  splitUrl: after("netloc='", /[^\s:']{0,128}:([^\s']{1,256})(?=@)/y),
   goMySql: before('@tcp(', /(?<=:([^\s:]{1,128}))/y),
   oracle: after('jdbc:oracle:', /\w{1,8}:\w{1,64}\/([^\s@]{1,128})(?=@)/y),
   slackWebhook: after('hooks.slack.com/', /(?:services|workflows|triggers)\/([\w/]+)/y),
@@ -65,15 +75,18 @@ export const CREDENTIALS: Record<string, Rule> = {
     '__construct(',
     /(?<=(?:PDO|mysqli)->__construct\()(?:'[^'\n]{0,200}', ){2}'(.{1,200}?)(?='[,)])/y,
   ),
-  phpRedis: after('->auth(', /'(.{1,200}?)(?='\))/y),
-  smtp: after('AUTH ', /(?:PLAIN|LOGIN|XOAUTH2) ([A-Za-z\d+/]{12}[A-Za-z\d+/=]*)/y),
-  imap: after(' LOGIN ', /(?<=\d LOGIN )\S{1,200} "([^"\r\n]{1,200})/y),
+  phpRedis: after('Redis->auth(', /'(.{1,200}?)(?='\))/y),
+  smtp: after(
+    'AUTH ',
+    /(?:PLAIN|LOGIN|XOAUTH2) (?![A-Z]?[a-z]+\b)([A-Za-z\d+/]{12}[A-Za-z\d+/=]*)/y,
+  ),
+  imap: after(' LOGIN ', /(?<=[A-Z]\d{1,6} LOGIN )\S{1,200} "([^"\r\n]{1,200})/y),
   openWeather: after('appid=', /([\da-f]{32})\b/y),
   webKeyParts: after(
     ['"d"', '"p"', '"q"', '"k"', '"dp"', '"dq"', '"qi"'],
-    /: ?"([\w-]{42,1400})(?=")/y,
-    looksRandom,
+    /: ?"([\w-]{42,1400})(?=")(?:(?<="kty"[^{}]{0,4000})|(?=[^{}]{0,4000}"kty"))/y,
   ),
   vaultRole: after('secret_id', /\W{1,8}([\da-f]{8}-[\da-f-]{27})/iy),
+  pydantic: { cues: ['input_value='], read: readRefusedInput },
   commands: { cues: [' -u', ' --user', ' -p', ' -a'], read: readFlag },
 };

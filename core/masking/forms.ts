@@ -8,6 +8,7 @@ import {
   type Reader,
   readEscapedBlock,
   readFolded,
+  readIfLineHasRandom,
   readIfRandom,
   readMember,
   readUnlessName,
@@ -82,29 +83,29 @@ export const FORMS: Form[] = [
   // Swift's dump, which repeats an optional value on the next line
   {
     first: ':',
-    link: /: Optional\("(?=[^\n]{0,4096}\n {1,200}- some: ")/y,
+    link: /: Optional\("(?=[^\n]{0,2048}\n {1,200}- some: ")/y,
     read: readUntil(/"$/gm),
   },
-  // An address and what went wrong with it: Post "https://a.test/token": EOF
+  // Go's address, and what went wrong with it: Post "https://a.test/token": EOF
   {
-    first: `:"'\\`,
-    link: /(?:\\{0,15}["'])?: (?=\w)/y,
-    lead: behind(/https?:\/\/[\w.:/%~-]{1,300}\//),
+    first: '"\\',
+    link: /\\{0,15}": (?=\w)/y,
+    lead: behind(/(?:Get|Post|Put|Patch|Delete|Head) \\{0,15}"https?:\/\/[\w.:/%~-]{0,300}/),
     read: readIfRandom,
   },
-  // The name of a Python logger, and a part of an ARN
+  // A message of a Python logger
   {
     first: ':',
-    link: /:(?=[A-Za-z]{1,40}[\s:=/-])/y,
-    lead: behind(/(?:^(?:DEBUG|INFO|WARNING|ERROR|CRITICAL)|:\d{12}):/),
-    name: /\.|^(?:auth|secret)$/,
-    read: readIfRandom,
+    link: /:(?=[A-Z][A-Za-z]{1,40}[\s:])/y,
+    lead: behind(/^(?:DEBUG|INFO|WARNING|ERROR|CRITICAL):/),
+    name: /\bauth$/,
+    read: readIfLineHasRandom,
   },
-  // token: …, "token": …, token=…, [token] => …, but not the host in http://token:80
+  // token: …, "token": …, token=…, [token] => …, but not http://token:80 or a part of an ARN
   {
     first: `${NAME_ENDS}=`,
     link: sticky`${NAME_END}${GAP}${ASSIGN}${GAP}`,
-    lead: /(?<!:\/\/)/y,
+    lead: /(?<!:\/\/|:secretsmanager:[\w-]{1,20}:\d{12}:)/y,
     read: readValue,
   },
   // { name: 'token', value: … } and <input name="token" type="text" value=…>
@@ -128,16 +129,15 @@ export const FORMS: Form[] = [
     name: /^auth$/i,
     read: readValue,
   },
-  // A field that pydantic has refused
-  {
-    first: '\r\n',
-    link: /\r?\n {2}[^\n]{1,200}? \[type=\w{1,40}, input_value=(?=["'])/y,
-    lead: behind(/^/),
-    read: readValue,
-  },
   // A duplicate in PostgreSQL, `Key (token)=(…)`, and in MySQL
-  { first: '),', link: /(?:, \w{1,63}){0,8}\)=(?=\()/y, read: readValue },
-  { first: "'", link: /'/y, lead: behind(/' for key '/), read: readDuplicateEntry },
+  { first: '),', link: /(?:, \w{1,63}){0,8}\){1,2}=(?=\()/y, read: readValue },
+  {
+    first: "'",
+    link: /'/y,
+    lead: behind(/' for key '/),
+    name: /(?<!PRIMARY)$/,
+    read: readDuplicateEntry,
+  },
   // { value: …, name: 'token' }
   { first: `"'`, link: /["'](?=\s{0,80}\})/y, read: readBackwards },
   // <name>token</name><value>…</value>

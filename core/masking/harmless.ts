@@ -7,14 +7,16 @@ import { looksRandom, startsWithCommonWord } from './words';
 
 const NOTHING = anyWord('null nil none undefined true false nan');
 const PLACEHOLDER = anyWord('redacted filtered hidden masked empty missing nil null array object');
-const SUBJECT = anyWord('the this field password token string value input invalid is');
-const COMPLAINT = /required|expected|(?:must|should) (?:be|contain|have)|too (?:short|small|long)/;
-/** A form's one complaint about a field, which quotes no input. */
-const FIELD_ERROR = pattern()`\[\s*${QUOTE}(?:${SUBJECT}:? ){0,4}${COMPLAINT}(?:[a-z ,.:()<>=]|\b\d{1,3} )*${QUOTE}\s*\]`;
+const WORD_OF_COMPLAINT = anyWord(String.raw`
+  the this a field password token string value input invalid is required expected received undefined
+  must should to be contain have too short small long at least most characters? character\(s\) [<>=]{0,2}\d{1,3}
+`);
+/** A form's one complaint about a field. */
+const FIELD_ERROR = pattern()`\[\s*${QUOTE}(?:${WORD_OF_COMPLAINT}[:,]? )+${WORD_OF_COMPLAINT}\.?${QUOTE}\s*\]`;
 /** Values that say that there is no secret, or that it is hidden already. */
 const NO_SECRET = pattern('i')`^${anyOf([
   /(?:yes|no)(?:[)\r\n]|$)/,
-  /bearer [[<{]token[\]>}]/,
+  /bearer [[<{]token[\]>}](?!\w)/,
   FIELD_ERROR,
   // A range of a package's versions
   /["'][\^~]\d{1,3}\.\d{1,3}\.\d{1,3}["']/,
@@ -87,7 +89,7 @@ export function isSentence(peek: string): boolean {
   return (opensWithWords || HTTP_STATUS.test(peek)) && !hasRandomWord(peek);
 }
 
-function hasRandomWord(peek: string): boolean {
+export function hasRandomWord(peek: string): boolean {
   const [line = ''] = peek.split('\n', 1);
   return line.split(/[\s"'([]/).some(looksRandom);
 }

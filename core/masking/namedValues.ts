@@ -11,7 +11,7 @@ const NAME_CHARACTERS = alphabetLike(/[\w.-]/);
 /** The letters of `\n` or `%3F` before a name are no part of it. */
 const ESCAPE = /\\(?:[nrt]|u00[\da-f]{2})|%[\da-f]{2}/iy;
 /** Names that are written as two words. */
-const FIRST_WORD = /(?<=\b((?:api|access|secret|private|unexpected|unrecognized|cache) ))/iy;
+const FIRST_WORD = /(?<=\b((?:api|access|secret|private|unexpected|cache) ))/iy;
 
 /** The value that stands after a name such as `password` or `x-api-key`. */
 export const NAMED_VALUE: Rule = { cues: NAME_STEMS, read: readNamedValue };

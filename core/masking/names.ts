@@ -50,17 +50,17 @@ const HARMLESS_KEY = anyWord(`
 /** The first row that matches decides. Names are tested as lower_case_words. */
 const NAME_KINDS: [RegExp, NameKind | null][] = [
   [/(?:^|_)(?:page|next|continuation|cancel|cancellation|sync)_token$/, 'possible'],
-  [
-    pattern()`(?:^|_)(?:invalid|expired|missing|unexpected|unrecognized|has|is|no)_.*${SECRET}$`,
-    'possible',
-  ],
+  [pattern()`(?:^|_)(?:invalid|expired|missing|unexpected|has|is|no)_.*${SECRET}$`, 'possible'],
   [pattern()`${SECRET}${SAME_THING}|(?:^|_)set_(?:key|session)$`, 'secret'],
-  [pattern()`(?:${SECRET}s|(?:^|_|db|pg|ssh|smtp)(?:pass|pwd)|_pw)${SAME_THING}`, 'likely'],
+  [pattern()`(?:${SECRET}s|(?:^|_|db|pg|ssh|smtp)(?:pass|pwd))${SAME_THING}`, 'likely'],
   [pattern()`(?:^|_)(?:auth|authentication|credentials?|creds)${SAME_THING}`, 'holder'],
   [pattern()`_${FACT}$|(?:^|_)${HARMLESS_KEY}_key$`, null],
   [/^x_.*_key$/, 'likely'],
   // An environment variable, which is tested in its own spelling too.
-  [/^[A-Z\d_]+_KEY(?:_V?\d+)?$|(?:^|_)(?:TOKEN|SECRET|PASSWORD|API_?KEY)_[A-Z\d_]+$/, 'likely'],
+  [
+    /^[A-Z\d_]+_(?:KEY(?:_V?\d+)?|PW)$|(?:^|_)(?:TOKEN|SECRET|PASSWORD|API_?KEY)_[A-Z\d_]+$/,
+    'likely',
+  ],
   [
     pattern()`${SECRET}_|_key$|(?:^|_)(?:session|signature|sig|auth_code|code_verifier)(?:_256)?$|sess(?:ion)?id$|^a_session_`,
     'possible',

@@ -1,5 +1,5 @@
 import type { Field } from './field';
-import { content, isSentence, peekAt } from './harmless';
+import { content, hasRandomWord, isSentence, peekAt } from './harmless';
 import { kindOfName } from './names';
 import { readElement, readIndented } from './nested';
 import { endOf, lookBack, matchFrom, type Span } from './scan';
@@ -12,6 +12,9 @@ export type Reader = (text: string, index: number, field: Field) => Span | null;
 /** Where the form alone proves little, the name must be sure and the value must look the part. */
 export const readIfRandom: Reader = (text, index, field) =>
   field.kind === 'secret' ? readValue(text, index, { ...field, kind: 'possible' }) : null;
+
+export const readIfLineHasRandom: Reader = (text, index, field) =>
+  hasRandomWord(peekAt(text, index)) ? readValue(text, index, field) : null;
 
 const HEADER_OR_FIELD =
   /^(?:x|content|accept|user|cache|if|access)(?:[_-]|name$|id$)|^(?:token_type|expires_in)$/i;

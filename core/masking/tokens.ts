@@ -39,7 +39,7 @@ export const TOKENS: Record<string, Rule> = {
   google: token('AIza GOCSPX- ya29. ya29.c.', URL_SAFE_BASE64),
   sendGrid: token('SG.', /[\w-]{16,32}\.[\w-]*/y),
   mailgun: token('key-', /[\da-f]{32}\b/y),
-  resend: token('re_', /[A-Za-z\d]{8}_[A-Za-z\d]{24}\b/y),
+  resend: token('re_', /(?<![a-z]{2}re_)[A-Za-z\d]{8}_[A-Za-z\d]{24}\b/y),
   brevo: token('xkeysib-', URL_SAFE_BASE64),
   npm: token('npm_', LETTERS_AND_DIGITS),
   otherRegistries: token('pypi-AgE dckr_pat_', URL_SAFE_BASE64),
