@@ -22,6 +22,12 @@ function recordFrames() {
   });
 }
 
+/** A check that was still under way would time out along with the ad. */
+async function outlastTheAd(page) {
+  await page.waitForLoadState('networkidle');
+  await page.clock.fastForward(10_000);
+}
+
 const healthyFleet = (serve, length) =>
   Promise.all(Array.from({ length }, () => serve(createStandIn())));
 
@@ -40,7 +46,7 @@ test('no card moves in any frame, whatever becomes of the ad', async ({
     await test.step(ads, async () => {
       await openApp(page, { tier: 'free', ads });
       await page.waitForFunction(() => window.seen.slot && window.seen.layouts.size > 0);
-      if (ads === 'hang') await page.clock.fastForward(10_000);
+      if (ads === 'hang') await outlastTheAd(page);
       if (ads === 'fill') await expect(banner(page)).toBeVisible();
       else await expect(slot(page)).toHaveCount(0);
       await page.clock.runFor(50);
@@ -60,7 +66,7 @@ test('a list scrolled to its end stays put as the slot collapses, and it reopens
   await page.clock.install();
   await openApp(page, { servers: await healthyFleet(serve, 5), ads: 'hang' });
   await expect(shown(page, '5 of 5 servers healthy')).toBeVisible();
-  await page.clock.fastForward(10_000);
+  await outlastTheAd(page);
   await page.clock.fastForward(31_000);
   await expect(slot(page)).toHaveCount(0);
 
