@@ -4,7 +4,6 @@ import { formsOpenedBy } from './forms';
 import { kindOfName, NAME_STEMS, type NameKind } from './names';
 import { lookBack, matchesAt, skip, type Span } from './scan';
 import type { Rule } from './scanner';
-import { looksRandom } from './words';
 
 const LONGEST_NAME = 80;
 const NAME_CHARACTERS = alphabetLike(/[\w.-]/);
@@ -16,26 +15,12 @@ const FIRST_WORD = /(?<=\b((?:api|access|secret|private|unexpected|cache) ))/iy;
 /** The value that stands after a name such as `password` or `x-api-key`. */
 export const NAMED_VALUE: Rule = { cues: NAME_STEMS, read: readNamedValue };
 
-/** Logs repeat a few names many times. Only plain words are kept, which cannot be a secret. */
-const knownKinds = new Map<string, NameKind | null>();
-const MOST_KNOWN = 500;
-
 function readNamedValue(text: string, stem: number): Span {
   const end = runEnd(NAME_CHARACTERS, text, stem);
   const start = Math.max(nameStart(text, stem), end - LONGEST_NAME);
   const name = text.slice(start, end);
-  const kind = kindOf(name);
+  const kind = kindOfName(name);
   return (kind && readValueAfter(text, { start, end }, name, kind)) ?? { start: end, end };
-}
-
-function kindOf(name: string): NameKind | null {
-  let kind = knownKinds.get(name);
-  if (kind !== undefined) return kind;
-  kind = kindOfName(name);
-  if (knownKinds.size >= MOST_KNOWN) knownKinds.clear();
-  // A copy, because a slice would keep the whole unmasked text alive.
-  if (!looksRandom(name)) knownKinds.set([...name].join(''), kind);
-  return kind;
 }
 
 function nameStart(text: string, stem: number): number {

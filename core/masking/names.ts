@@ -1,5 +1,5 @@
 import { anyWord, pattern } from './scan';
-import { wordsOf } from './words';
+import { looksRandom, wordsOf } from './words';
 
 /**
  * What a name says of its value.
@@ -68,8 +68,22 @@ const NAME_KINDS: [RegExp, NameKind | null][] = [
   [/^(?:key|code)$/, 'generic'],
 ];
 
+/** Logs repeat a few names many times. Only plain words are kept, which cannot be a secret. */
+const knownKinds = new Map<string, NameKind | null>();
+const MOST_KNOWN = 500;
+
 /** Null for a name that says nothing of a secret. */
 export function kindOfName(name: string): NameKind | null {
+  let kind = knownKinds.get(name);
+  if (kind !== undefined) return kind;
+  kind = judgeName(name);
+  if (knownKinds.size >= MOST_KNOWN) knownKinds.clear();
+  // A copy, because a slice would keep the whole unmasked text alive.
+  if (!looksRandom(name)) knownKinds.set([...name].join(''), kind);
+  return kind;
+}
+
+function judgeName(name: string): NameKind | null {
   const words = wordsOf(name);
   // Erratic case (`PassWORD`, `toKen`) splits a word, so the name is also tried whole.
   const spellings = [words.join('_'), name.replace(/[ .-]/g, '_')].map((s) => s.toLowerCase());
