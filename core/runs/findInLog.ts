@@ -26,10 +26,18 @@ export function findInLog(text: MaskedText, sought: string): TextSpan[] {
 }
 
 const TELLING_CHARS = 60;
+const LAST_WORD = /(?:^|:?\s)\S*$/;
 
-/** The first line that holds a headline, which may have been cut short. */
+/** The line on which a headline starts. It may have been cut short, or put together from parts. */
 export function lineHolding(text: MaskedText, headline: string): TextSpan | null {
-  const at = headline === '' ? -1 : text.indexOf(headline.slice(0, TELLING_CHARS));
+  let at = -1;
+  for (
+    let words = headline.slice(0, TELLING_CHARS);
+    words && at === -1;
+    words = words.replace(LAST_WORD, '')
+  ) {
+    at = text.indexOf(words);
+  }
   if (at === -1) return null;
   const lineEnd = text.indexOf('\n', at);
   return { start: text.lastIndexOf('\n', at) + 1, end: lineEnd === -1 ? text.length : lineEnd };

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { readCause } from '../causes';
 import { MASK } from '../masking';
 import { findInLog, lineHolding, MOST_LOG_MATCHES, splitAtMatches } from './findInLog';
 import { cutIntoRows, LOG_ROW_CHARS, LOG_ROW_LINES } from './logRows';
@@ -84,5 +85,13 @@ describe('finding in a log', () => {
     const errors = 'Traceback (most recent call last):\n  File "main.py", line 4\n[3] KeyError: 1';
     expect(textsOf(errors, [lineHolding(errors, 'KeyError: 1')])).toEqual(['[3] KeyError: 1']);
     expect(lineHolding(errors, '')).toBeNull();
+  });
+
+  test.each([
+    ['ZodError: [', '\n  {\n    "message": "Required"\n  }\n]\n    at read (/a.js:1:1)'],
+    ['{"msg":"charge failed","err":"card declined"}', ''],
+  ])('finds where a headline of several parts starts: %s', (line, rest) => {
+    const errors = `charge begun\n${line}${rest}`;
+    expect(textsOf(errors, [lineHolding(errors, readCause({ errors }).headline)])).toEqual([line]);
   });
 });
