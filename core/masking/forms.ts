@@ -11,6 +11,7 @@ import {
   readIfLineHasRandom,
   readIfRandom,
   readMember,
+  readRepeated,
   readUnlessName,
   readUnlessSentence,
   readUntil,
@@ -83,8 +84,8 @@ export const FORMS: Form[] = [
   // Swift's dump, which repeats an optional value on the next line
   {
     first: ':',
-    link: /: Optional\("(?=[^\n]{0,2048}\n {1,200}- some: ")/y,
-    read: readUntil(/"$/gm),
+    link: /: (?=Optional\("[^\n]{0,2048}\n {1,200}- some: ")/y,
+    read: readRepeated,
   },
   // Go's address, and what went wrong with it: Post "https://a.test/token": EOF
   {

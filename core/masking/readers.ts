@@ -60,6 +60,18 @@ export const readFolded: Reader = (text, index, field) => {
   return { start: value.start, end: (rest ?? value).end };
 };
 
+const QUOTE_AT_LINE_END = /"$/gm;
+
+/** A value, and its copy at the end of the next line. */
+export const readRepeated: Reader = (text, index, field) => {
+  const value = readValue(text, index, field);
+  if (!value) return null;
+  return {
+    start: value.start,
+    end: matchFrom(QUOTE_AT_LINE_END, text, value.end)?.index ?? text.length,
+  };
+};
+
 const VALUE_THEN_NAME =
   /(?<=value["']?: ?(["'][^\n]{1,1024}?["'],\s{0,80}["']?(?:name|key)["']?: ?["'][\w.-]{1,80}["']))/y;
 

@@ -1,5 +1,6 @@
 import { MASK, maskSecrets } from '@midwatch/core';
-import { HARMLESS, LAYOUTS } from './layouts';
+import { HARMLESS } from './harmless';
+import { LAYOUTS } from './layouts';
 
 const SECRETS = ['wolipamu', 'tesoruka47', 'Qm7ZtLw0xKc9VbRr2N', '0f3a9c41d27be865'];
 

@@ -2,7 +2,8 @@ import { MASK, maskSecrets, maskText } from '@midwatch/core';
 import fc from 'fast-check';
 import { inspect } from 'node:util';
 import { AWKWARD_UNITS, repeatTo } from './awkward';
-import { HARMLESS, LAYOUTS } from './layouts';
+import { HARMLESS } from './harmless';
+import { LAYOUTS } from './layouts';
 
 const check = (property, numRuns = 2000) => fc.assert(property, { seed: 1, numRuns });
 const stringOf = (characters: string, minLength: number, maxLength = minLength) =>
