@@ -6,6 +6,8 @@ export const AWKWARD_UNITS = {
   'unclosed quotes': 'password="a ',
   'unclosed brackets': 'secret:[{',
   'unclosed tags': '<token> ',
+  'names inside links': `${'Secret( '.repeat(25)}value="${'a'.repeat(2000)}")`,
+  'names inside values': `${'jwt='.repeat(50)}a\n`,
   backslashes: `token:"${'\\'.repeat(500)}`,
   'addresses with no host': 'a://b:',
   'addresses with no end': 'a://b:1/@',

@@ -260,6 +260,17 @@ export const LAYOUTS: Record<string, string[]> = {
     'Authorization: «Bearer\n §»\nHost: a.test',
     'Cookie: «a=1;\n b=§»\nHost: a.test',
   ],
+  neighbours: [
+    "Cookie(name='sid', token='§', value='§')",
+    'AccessToken{refreshToken=§, value=§}',
+    '<token secret="§">§</token>',
+    '<input name="token" secret="§" value="§">',
+    'token: «§;password:» "§"',
+    'jwt: «secret» = §',
+    'GET /a?secret=«Bearer» § HTTP/1.1',
+    'INFO Authorization: «Bearer §-token» status=401',
+    'Get "https://a.test/?api_key=«§-secret»": context deadline exceeded',
+  ],
   sentences: [
     'Unrecognized Bearer §',
     "could not hash the password: «ValueError: bad input '§»'",

@@ -51,6 +51,23 @@ test('in a mixed log no secret survives, and masking twice changes nothing', () 
   );
 });
 
+test('a secret that is masked alone is masked right after another one too', () => {
+  const field = fc
+    .tuple(
+      fc.constantFrom('token', 'API_KEY', 'cookie', '"password"', '[secret]'),
+      fc.constantFrom('=', ':', ': ', ' = ', ' => '),
+      fc.constantFrom('§', '"§"', '"ab §"', 'Bearer §'),
+    )
+    .map((parts) => parts.join(''));
+  const lead = fc.constantFrom('', 'INFO got ');
+  const separator = fc.constantFrom(' ', ',', ', ', ';', '|', '&', '/', '\t', '\\n');
+  check(
+    fc.property(fc.tuple(lead, field, separator, field), randomWord, (parts, secret) => {
+      expect(maskSecrets(parts.join('').replaceAll('§', secret))).not.toContain(secret);
+    }),
+  );
+});
+
 test('a colour code hides a secret from the masker nowhere, and is removed', () => {
   const line = 'x-appwrite-key: wolipamu';
   const code = fc.constantFrom('\x1b[0m', '\x1b[38;5;208m', '\x1b[2K', '\\u001b[32m', '\x1b');
