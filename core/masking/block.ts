@@ -1,7 +1,7 @@
 // A piece of the text as UTF-8. Bytes are read several times faster than a string's characters.
 
 /** Small enough to stay in the processor's cache, and for most blocks of a log to be plain ASCII. */
-export const BLOCK_LENGTH = 2048;
+export const BLOCK_LENGTH = 4096;
 
 const MOST_BYTES_AN_INDEX = 3;
 const ANY_PAST_ASCII = 0x80808080;
@@ -30,15 +30,21 @@ export function loadBlock(piece: string): Loaded {
     byteCount,
     indexAt(place) {
       if (byteCount === piece.length) return place;
-      while (counted < place) {
-        const isAscii = !((BLOCK[counted >> 2] ?? 0) & ANY_PAST_ASCII);
-        const step = isAscii ? 4 - (counted & 3) : 1;
-        index += isAscii ? step : indexesBegunBy(bytes[counted] ?? 0);
-        counted += step;
-      }
-      return index - (counted - place);
+      index += indexesBetween(counted, place);
+      counted = place;
+      return index;
     },
   };
+}
+
+function indexesBetween(from: number, to: number): number {
+  let count = to - from;
+  for (let place = from; place < to; place += 1) {
+    if ((BLOCK[place >> 2] ?? 0) & ANY_PAST_ASCII) count += indexesBegunBy(bytes[place] ?? 0) - 1;
+    // On to the last of these four bytes.
+    else place |= 3;
+  }
+  return count;
 }
 
 /** A character of four bytes, an emoji for one, takes two indexes of a string. */

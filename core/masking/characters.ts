@@ -1,3 +1,5 @@
+import type { Span } from './scan';
+
 // On a phone's engine, trying a pattern costs as much as looking at tens of characters.
 
 export const ASCII = Array.from({ length: 0x80 }, (_, code) => String.fromCharCode(code));
@@ -22,6 +24,20 @@ export function runStart(alphabet: Alphabet, text: string, index: number, floor 
   let start = index;
   while (start > floor && alphabet[text.charCodeAt(start - 1)]) start -= 1;
   return start;
+}
+
+/** Each stretch of `shortest` or more characters of the alphabet. Most other text is never read. */
+export function findStretches(text: string, alphabet: Alphabet, shortest: number): Span[] {
+  const stretches: Span[] = [];
+  for (let start = 0; start + shortest <= text.length;) {
+    let gap = runStart(alphabet, text, start + shortest, start) - 1;
+    if (gap < start) {
+      gap = runEnd(alphabet, text, start + shortest);
+      stretches.push({ start, end: gap });
+    }
+    start = gap + 1;
+  }
+  return stretches;
 }
 
 /** Gives a function that picks the rows which name a character. For one past ASCII, all of them. */

@@ -17,7 +17,7 @@ import {
   readUntil,
   readXml,
 } from './readers';
-import { behind, NEW_LINE, pattern } from './scan';
+import { anyOf, behind, matchesAt, NEW_LINE, pattern } from './scan';
 import { readValue } from './values';
 
 /** One way in which programs print a name with its value. */
@@ -34,7 +34,7 @@ interface Form {
 
 const sticky = pattern('y');
 
-const GAP = /[ \t\u00a0]{0,80}/;
+const GAP = /[ \t\u00a0]*/;
 const SPACE = /\s{0,200}/;
 const PHP_VISIBILITY = /(?::"?[\w\\]{1,80}"?)?:(?:private|protected)/;
 /** What closes a name: `name[0]`, `"name"`, `['name']`, `[name:Class:private]`. */
@@ -51,8 +51,8 @@ const NEXT_IN_LIST = sticky`${QUOTE},${SPACE}(?=${QUOTE}(?![^"'\r\n]{1,80}["'] ?
 const QUOTES = '"\'`\\&%';
 const NAME_ENDS = `${QUOTES}[:)] \t`;
 
-/** The first form that fits decides. */
-export const FORMS: Form[] = [
+/** Forms that would pass for a plain `name: value`. */
+const LOOKALIKES: Form[] = [
   // YAML's block scalars, lists and maps
   {
     first: ':',
@@ -102,6 +102,9 @@ export const FORMS: Form[] = [
     name: /\bauth$/,
     read: readIfLineHasRandom,
   },
+];
+
+const USUAL_FORMS: Form[] = [
   // token: …, "token": …, token=…, [token] => …, but not http://token:80 or a part of an ARN
   {
     first: `${NAME_ENDS}=`,
@@ -232,4 +235,18 @@ export const FORMS: Form[] = [
   },
 ];
 
-export const formsOpenedBy = byCharacter(FORMS, ({ first }) => first);
+/** The first form that fits decides. */
+export const FORMS = [...LOOKALIKES, ...USUAL_FORMS];
+
+const ANY_LOOKALIKE = anyOf(
+  LOOKALIKES.map(({ link }) => link),
+  'y',
+);
+const allOpenedBy = byCharacter(FORMS, ({ first }) => first);
+const usualOpenedBy = byCharacter(USUAL_FORMS, ({ first }) => first);
+
+/** The forms worth trying after a name that ends at `index`. */
+export function formsAt(text: string, index: number): readonly Form[] {
+  const openedBy = matchesAt(ANY_LOOKALIKE, text, index) ? allOpenedBy : usualOpenedBy;
+  return openedBy(text.charCodeAt(index));
+}

@@ -79,7 +79,7 @@ export function content(peek: string): string {
 
 function isNoValue(peek: string, field: Field): boolean {
   if (field.link !== ': ' && field.link !== ' ') return false;
-  return GO_FIELD.test(peek) || (isSentence(peek) && field.place === 'prose');
+  return GO_FIELD.test(peek) || (field.place === 'prose' && isSentence(peek));
 }
 
 /** "could not refresh token: connection refused" gives a cause, which the operator needs. */

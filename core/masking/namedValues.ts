@@ -1,6 +1,6 @@
 import { alphabetLike, runEnd, runStart } from './characters';
 import { placeAt } from './field';
-import { formsOpenedBy } from './forms';
+import { formsAt } from './forms';
 import { kindOfName, NAME_STEMS, type NameKind } from './names';
 import { lookBack, matchesAt, skip, type Span } from './scan';
 import type { Finding, Rule } from './scanner';
@@ -46,7 +46,7 @@ function nameStart(text: string, stem: number): number {
 }
 
 function readValueAfter(text: string, at: Span, name: string, kind: NameKind): Span | null {
-  for (const form of formsOpenedBy(text.charCodeAt(at.end))) {
+  for (const form of formsAt(text, at.end)) {
     const index = skip(form.link, text, at.end);
     if (index === at.end || form.name?.test(name) === false) continue;
     if (form.lead && !matchesAt(form.lead, text, at.start)) continue;

@@ -70,15 +70,13 @@ function siftBlock<Item extends Cued>(
 ): void {
   const from = Math.max(0, start - 1);
   const { bytes, byteCount, indexAt } = loadBlock(text.slice(from, from + BLOCK_LENGTH));
-  for (const marked of findMarked(byteCount)) {
-    for (let place = Math.max(0, marked); place <= marked + 1; place += 1) {
-      const entries = byThree.get(threeOf(bytes[place], bytes[place + 1], bytes[place + 2]));
-      if (!entries) continue;
-      const at = from + indexAt(place);
-      if (at < start || at >= start + STRIDE) continue;
-      for (const { item, offset } of entries) {
-        if (standsAt(text, at - offset, item.cue)) onCue(item, at - offset);
-      }
+  for (const place of findMarked(byteCount)) {
+    const entries = byThree.get(threeOf(bytes[place], bytes[place + 1], bytes[place + 2]));
+    if (!entries) continue;
+    const at = from + indexAt(place);
+    if (at < start || at >= start + STRIDE) continue;
+    for (const { item, offset } of entries) {
+      if (standsAt(text, at - offset, item.cue)) onCue(item, at - offset);
     }
   }
 }
@@ -102,8 +100,8 @@ function commonness(cue: string, start: number): number {
 /** Marks each four that holds the cue's three characters from `at` on, and gives those three. */
 function markAround(cue: string, at: number): number {
   const three = threeOf(cue.charCodeAt(at), cue.charCodeAt(at + 1), cue.charCodeAt(at + 2));
-  for (const previous of codesAt(cue, at - 1)) mark(previous | (three << 8));
-  for (const next of codesAt(cue, at + 3)) mark(three | (next << 24));
+  for (const previous of codesAt(cue, at - 1)) mark(previous | (three << 8), 1);
+  for (const next of codesAt(cue, at + 3)) mark(three | (next << 24), 0);
   return three;
 }
 

@@ -1,7 +1,6 @@
-import { alphabetLike } from './characters';
+import { alphabetLike, findStretches } from './characters';
 import { skip, type Span } from './scan';
 import type { Rule } from './scanner';
-import { findStretches } from './stretches';
 
 /** A token is one of `prefixes`, in that very case, and then what the sticky `rest` matches. */
 function token(prefixes: string, rest: RegExp): Rule {
