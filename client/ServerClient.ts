@@ -38,6 +38,8 @@ export interface CallOptions {
   lane?: Lane;
   /** A longer reply is given up as `tooLarge`. */
   maxBytes?: number;
+  /** Told how much of a long reply has come, counted after decompression. */
+  onProgress?: (receivedBytes: number) => void;
 }
 
 export interface PageOptions extends CallOptions {

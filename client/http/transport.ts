@@ -1,6 +1,6 @@
 import { type FailureKind, SECOND, ServerError } from '@midwatch/core';
 import { Axios } from 'axios';
-import { type Fetch, fetchAdapter, type ReplyHeaders } from './fetchAdapter';
+import { type Fetch, fetchAdapter, type OnProgress, type ReplyHeaders } from './fetchAdapter';
 import { networkFailureKind } from './networkFailure';
 
 export const DEADLINE_MS = 10 * SECOND;
@@ -12,6 +12,9 @@ export interface HttpRequest {
   body?: string;
   signal?: AbortSignal;
   maxBytes?: number;
+  /** Whether progress starts the deadline again. */
+  patient?: boolean;
+  onProgress?: OnProgress;
 }
 
 export interface HttpReply {
@@ -28,7 +31,7 @@ export type Transport = (request: HttpRequest) => Promise<HttpReply>;
 export function createTransport(fetch: Fetch): Transport {
   let axios: Axios | undefined;
 
-  return ({ method, url, headers, body, signal, maxBytes }) =>
+  return ({ method, url, headers, body, signal, maxBytes, patient, onProgress }) =>
     new Promise((resolve, reject) => {
       // Made late, to keep axios out of the launch, and without its defaults, which round 64-bit integers.
       axios ??= new Axios({});
@@ -44,7 +47,15 @@ export function createTransport(fetch: Fetch): Transport {
         connection.abort();
       };
       const cancel = (): void => fail('cancelled');
-      const deadline = setTimeout(() => fail('timeout'), DEADLINE_MS);
+      const timeOut = (): void => fail('timeout');
+      let deadline = setTimeout(timeOut, DEADLINE_MS);
+      const noteProgress: OnProgress = (receivedBytes) => {
+        if (connection.signal.aborted) return;
+        onProgress?.(receivedBytes);
+        if (!patient) return;
+        clearTimeout(deadline);
+        deadline = setTimeout(timeOut, DEADLINE_MS);
+      };
       signal?.addEventListener('abort', cancel);
 
       const leftAt = performance.now();
@@ -52,7 +63,7 @@ export function createTransport(fetch: Fetch): Transport {
         .request<string>({
           method,
           url,
-          adapter: fetchAdapter(fetch, headers),
+          adapter: fetchAdapter(fetch, headers, noteProgress),
           data: body,
           signal: connection.signal,
           maxContentLength: maxBytes,
