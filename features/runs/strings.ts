@@ -56,6 +56,7 @@ export const t = defineStrings('runs', {
   onlyNewest_one: 'Only the newest run of {{total}}',
   onlyNewest_other: 'Only the newest {{count, number}} runs of {{total}}',
   loaded: '{{count, number}} of {{total}} runs loaded',
+  downloading: 'Downloading long logs: {{size}} so far',
   loadMore: 'Load more',
   tryAgain: 'Try again',
   notIncluded_one: '{{names}} is not included: {{reason}}',

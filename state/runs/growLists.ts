@@ -17,9 +17,7 @@ import { mayAsk, presenceOf, type Runtime } from '../runtime';
 import { clientFor } from '../servers';
 import { AT_ONCE, inTurns } from './inTurns';
 import { maskerOf } from './masker';
-
-/** Pages this heavy are fetched one at a time, so that on a slow link each still meets its deadline. */
-const HEAVY_BYTES = 200_000;
+import { HEAVY_BYTES, overSharedLink } from './sharedLink';
 
 interface Growth {
   budget: Load;
@@ -43,15 +41,23 @@ export async function growLists(
   const mayGoOn = (): boolean =>
     left.bytes > 0 && left.runs > 0 && mayAsk(presenceOf(runtime).getState());
 
-  async function readPage(list: RunList, limit: number): Promise<RunList> {
-    const page = await clientFor(runtime, server).listExecutions(
-      { functionId: list.fn.id, statuses: list.statuses, createdAfter: start.takenAt - DAY },
-      { signal, after: list.next, limit, maxBytes: limit > 1 ? budget.bytes : undefined },
-    );
-    left.bytes -= page.bytes;
-    left.runs -= page.items.length;
-    const room = KEPT_OUTPUT_CHARS - keptOutputChars(loaded.lists);
-    return withRunPage(list, { ...page, items: page.items.map(mask) }, room);
+  /** Null if the budget ran out while the page waited for the link. */
+  function readPage(list: RunList, limit: number): Promise<RunList | null> {
+    const { fn, statuses, next, lastPage } = list;
+    const expectedBytes = lastPage ? (lastPage.bytes / lastPage.runs) * limit : 0;
+    return overSharedLink(runtime, expectedBytes, async (link) => {
+      if (left.bytes <= 0) return null;
+      const maxBytes =
+        limit > 1 ? Math.min(budget.bytes, link.maxBytes ?? Infinity) : link.maxBytes;
+      const page = await clientFor(runtime, server).listExecutions(
+        { functionId: fn.id, statuses, createdAfter: start.takenAt - DAY },
+        { ...link, signal, after: next, limit, maxBytes },
+      );
+      left.bytes -= page.bytes;
+      left.runs -= page.items.length;
+      const room = KEPT_OUTPUT_CHARS - keptOutputChars(loaded.lists);
+      return withRunPage(list, { ...page, items: page.items.map(mask) }, room);
+    });
   }
 
   async function takeTurn(list: RunList): Promise<boolean> {
@@ -60,6 +66,7 @@ export async function growLists(
     const grown = await readPage(list, limit).catch((error) =>
       withoutRunPage(list, limit, failureOf(error)),
     );
+    if (!grown) return false;
     loaded = { ...loaded, lists: loaded.lists.map((other) => (other === list ? grown : other)) };
     if (!goesOnAfter(grown.failure)) return false;
     if (grown.failure) return mayGoOn();

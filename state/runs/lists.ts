@@ -19,6 +19,7 @@ import { cachedCounts, countsQuery } from './counts';
 import { growLists } from './growLists';
 import { countsKey, functionsKey, listsKey, maskedKey } from './keys';
 import { maskerOf } from './masker';
+import { withProgress } from './progress';
 
 /** Which of a server's runs are listed. Failed ones come with those that are stuck. */
 export type RunScope =
@@ -116,7 +117,10 @@ export function runQuery(
     queryKey: maskedKey(server.id, 'run', functionId, runId),
     queryFn: async ({ signal }) => {
       const mask = await maskerOf(runtime)();
-      return mask(await clientFor(runtime, server).getExecution(functionId, runId, { signal }));
+      const execution = await withProgress(runtime, 'run', (options) =>
+        clientFor(runtime, server).getExecution(functionId, runId, { ...options, signal }),
+      );
+      return mask(execution);
     },
     staleTime: Infinity,
     gcTime: 0,

@@ -18,6 +18,18 @@ export function mayAsk({ foreground, online, locked }: Presence): boolean {
   return foreground && online && !locked;
 }
 
+export function untilMayAsk(runtime: Runtime): Promise<void> {
+  const store = presenceOf(runtime);
+  return new Promise((resolve) => {
+    if (mayAsk(store.getState())) return resolve();
+    const stop = store.subscribe((presence) => {
+      if (!mayAsk(presence)) return;
+      stop();
+      resolve();
+    });
+  });
+}
+
 export function updatePresence(runtime: Runtime, change: Partial<Presence>): void {
   const store = presenceOf(runtime);
   // TanStack Query holds back every fetch while it believes itself offline.

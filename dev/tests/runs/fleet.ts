@@ -6,20 +6,20 @@ const runtimes = [];
 afterEach(() => runtimes.splice(0).forEach(({ queryClient }) => queryClient.clear()));
 
 /** A runtime on stand-ins, with the text of each reply about functions. */
-export function createFleet({ isPro = true, delayMs = 0 } = {}) {
+export function createFleet({ isPro = true, delayMs = 0, link = (send) => send } = {}) {
   const network = createStandInNetwork({ delayMs });
   const replies = [];
   const asked = [];
   const runtime = createTestRuntime({
     isPro,
-    fetch: async (url, init) => {
+    fetch: link(async (url, init) => {
       const { hostname, pathname } = new URL(url);
       const aboutFunctions = pathname.startsWith('/v1/functions');
       if (aboutFunctions) asked.push(hostname);
       const reply = await network.fetch(url, init);
       if (aboutFunctions) replies.push(await reply.clone().text());
       return reply;
-    },
+    }),
   });
   runtimes.push(runtime);
 

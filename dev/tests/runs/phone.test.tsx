@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { makeFunction, makeRuns } from '../../server';
 import { renderApp } from '../support/renderApp';
-import { oneServer } from './fleet';
+import { slowLink } from '../support/slowLink';
+import { createFleet, oneServer } from './fleet';
 
 const PATIENCE = { timeout: 10_000 };
 
@@ -19,4 +20,17 @@ test('on a phone, a function leads to its failed runs and to a masked log', asyn
   fireEvent.press(rows[1]);
   expect(await screen.findByText('password=••••••', {}, PATIENCE)).toBeOnTheScreen();
   expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+});
+
+test('on a slow link, the view says how much has come until the cause shows', async () => {
+  const { runtime, add } = createFleet({ link: slowLink(10_000) });
+  const runs = makeRuns(1, { errors: 'Error: no', logs: ' '.repeat(250_000) });
+  const { server } = await add([makeFunction('f', { runs })]);
+  renderApp(runtime, `/server/${server.id}/failed-runs`);
+  const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+  await pass(15_000);
+  expect(screen.getByText('Downloading long logs: 100 kB so far')).toBeOnTheScreen();
+  await pass(15_000);
+  expect(screen.getByText('Error: no')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Downloading/)).toBeNull();
 });

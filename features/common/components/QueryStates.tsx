@@ -11,10 +11,13 @@ interface QueryProps {
 }
 
 /** For a query with no data yet: offline, failed or loading. */
-export function QueryPlaceholder({ query }: QueryProps): ReactNode {
+export function QueryPlaceholder({
+  query,
+  loadingLabel,
+}: QueryProps & { loadingLabel?: string }): ReactNode {
   const online = usePresence((presence) => presence.online);
   if (!online) return <EmptyState icon={WifiOff} title={t('offline')} detail={t('offlineEmpty')} />;
-  if (!query.error || query.isFetching) return <LoadingState />;
+  if (!query.error || query.isFetching) return <LoadingState label={loadingLabel} />;
   return <FailureState failure={failureOf(query.error)} onRetry={() => query.refetch()} />;
 }
 

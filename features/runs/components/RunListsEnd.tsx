@@ -1,10 +1,11 @@
 import { coversWindow, type RunWindow, sumTotals } from '@midwatch/core';
 import { type RunLists, type ServerRunList, usePresence } from '@midwatch/state';
-import { Button, EmptyState, Footnote, Spinner } from '@midwatch/ui';
+import { Button, EmptyState, Footnote, LoadingState } from '@midwatch/ui';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactNode } from 'react';
 import { FailureNotice, formatAmount, QueryPlaceholder } from '../../common';
+import { useDownloadLabel } from '../hooks/useDownloadLabel';
 import { t } from '../strings';
 import { GapNotes } from './GapNotes';
 
@@ -32,10 +33,11 @@ export function RunListsEnd(props: RunListsEndProps): ReactNode {
 
 function Progress({ runs, window, empty }: RunListsEndProps): ReactNode {
   const online = usePresence((presence) => presence.online);
+  const label = useDownloadLabel('page');
   const { lists = [], gaps, isFetching } = runs;
   if (empty && (isFetching || (runs.error && !runs.lists)))
-    return <QueryPlaceholder query={runs} />;
-  if (isFetching) return online && <Spinner />;
+    return <QueryPlaceholder query={runs} loadingLabel={label} />;
+  if (isFetching) return online && <LoadingState label={label} />;
 
   const unfinished = lists.filter(({ list, takenAt }) => !coversWindow(list, window, takenAt));
   if (unfinished.length > 0) {

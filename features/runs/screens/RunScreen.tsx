@@ -6,6 +6,7 @@ import { formatAmount, goBack, QueryPlaceholder, useRouteServer } from '../../co
 import { OutputView } from '../components/OutputView';
 import { RunFacts } from '../components/RunFacts';
 import { Steps } from '../components/Steps';
+import { useDownloadLabel } from '../hooks/useDownloadLabel';
 import { useSteppedRun } from '../hooks/useSteppedRun';
 import { reportOf } from '../reportOf';
 import { useRunLink } from '../runLink';
@@ -16,6 +17,7 @@ export function RunScreen(): ReactNode {
   const server = useRouteServer();
   const link = useRunLink();
   const { fn, position, steps, query } = useSteppedRun(link);
+  const loadingLabel = useDownloadLabel('run');
   const run = query.data;
   const output = run?.output;
   const origin = dotted(server.name, fn?.name ?? link.functionId);
@@ -51,7 +53,7 @@ export function RunScreen(): ReactNode {
           </ScreenFooter>
         </>
       ) : (
-        <QueryPlaceholder query={query} />
+        <QueryPlaceholder query={query} loadingLabel={loadingLabel} />
       )}
     </Screen>
   );
