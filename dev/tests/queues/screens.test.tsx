@@ -2,6 +2,7 @@ import { SECOND } from '@midwatch/core';
 import { addServer, updatePresence } from '@midwatch/state';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { StyleSheet } from 'react-native';
 import { createStandInNetwork, pileUp } from '../../server';
 import { renderApp } from '../support/renderApp';
 import { createTestRuntime } from '../support/runtime';
@@ -47,4 +48,36 @@ it('samples an open queue every 5 s, only while it is on show and its server is 
 
   act(() => updatePresence(runtime, { online: false }));
   expect(screen.getByText(/What you see is stale/)).toBeTruthy();
+});
+
+async function openQueuesPill(queues) {
+  const network = createStandInNetwork();
+  const { endpoint, projectId, key } = network.add('shop.test', { queues });
+  const runtime = createTestRuntime({ fetch: network.fetch });
+  await addServer(runtime, { name: 'Shop', kind: 'selfHosted', endpoint, projectId }, key);
+  renderApp(runtime);
+  await pass(SECOND);
+  await pass(19 * SECOND);
+  fireEvent.press(screen.getByRole('button', { name: /^Queues/ }));
+  return async function goOffline() {
+    act(() => updatePresence(runtime, { online: false }));
+    await pass(SECOND);
+  };
+}
+
+it('does not say that no jobs are waiting on the strength of stale readings', async () => {
+  const goOffline = await openQueuesPill({});
+  expect(screen.getByText('No jobs are waiting')).toBeTruthy();
+  await goOffline();
+  expect(screen.getByText('No jobs seen, but some readings are stale')).toBeTruthy();
+});
+
+it('greys the badge of a stale queue', async () => {
+  const goOffline = await openQueuesPill({ mails: pileUp({ from: 2000, perMinute: 900 }) });
+  fireEvent.press(screen.getByTestId('queue-row'));
+  await pass(SECOND);
+  const grey = { color: StyleSheet.flatten(screen.getByText('waiting').props.style).color };
+  expect(screen.getByText('Growing')).not.toHaveStyle(grey);
+  await goOffline();
+  expect(screen.getByText('Growing')).toHaveStyle(grey);
 });

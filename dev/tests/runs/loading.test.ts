@@ -177,6 +177,22 @@ test('an open view reloads when a count finds new failures, and not otherwise', 
   expect(loaded().lists[0].runs).toHaveLength(2);
 });
 
+test('a list that was paged through is renewed when failures begin, and not as they go on', async () => {
+  const fn = makeFunction('f', { runs: makeRuns(310, { createdAt: Date.now() - 2 * HOUR }) });
+  const setup = await oneServer([fn]);
+  const { queryClient } = setup.runtime;
+  const { loaded, loadMore } = await open(setup);
+  async function newestAfterFailure() {
+    await loadMore();
+    fn.runs.push(makeRun({ id: `run${fn.runs.length + 1}` }));
+    await queryClient.query({ ...countsQuery(setup.runtime, setup.server), staleTime: 0 });
+    while (queryClient.isFetching()) await new Promise(setImmediate);
+    return [loaded().lists[0].runs[0].id, loaded().extended];
+  }
+  expect(await newestAfterFailure()).toEqual(['run311', false]);
+  expect(await newestAfterFailure()).toEqual(['run311', true]);
+});
+
 describe('the query cache', () => {
   const OTHER_KEY = 'plain words that open another server';
 
