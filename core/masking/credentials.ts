@@ -23,10 +23,11 @@ function before(cue: string, lead: RegExp): Rule {
   };
 }
 
-/** From a flag to its password, in the commands where the flag takes one. */
+/** From a flag to its secret, in the commands where the flag takes one. */
 const PASSWORD_FLAGS = anyOf(
   [
-    / -(?:u ?|-user[ =])(?<=curl(?: .{0,400})?)["']?[^\s:]{0,128}:/,
+    / -(?:[uU] ?|-(?:proxy-)?user[ =])(?<=curl(?: .{0,400})?)["']?[^\s:]{0,128}:/,
+    / -b ?(?=["']?[\w.-]{1,80}=)(?<=curl(?: .{0,400})?)/,
     / -p(?<=(?:mysql|mariadb)\w{0,8} .{0,200})(?=\S)/,
     / -p (?<=(?:sshpass|docker login|mongosh|mongodump) .{0,200})/,
     / -a (?<=redis-cli .{0,200})/,
@@ -88,5 +89,5 @@ export const CREDENTIALS: Record<string, Rule> = {
   ),
   vaultRole: after('secret_id', /\W{1,8}([\da-f]{8}-[\da-f-]{27})/iy),
   pydantic: { cues: ['input_value='], read: readRefusedInput },
-  commands: { cues: [' -u', ' --user', ' -p', ' -a'], read: readFlag },
+  commands: { cues: [' -u', ' --user', ' --proxy-user', ' -b', ' -p', ' -a'], read: readFlag },
 };

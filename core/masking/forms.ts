@@ -198,7 +198,7 @@ const USUAL_FORMS: Form[] = [
   {
     first: QUOTES,
     link: NEXT_IN_LIST,
-    name: /^x-|(?:cookie|authorization|api-key)$/i,
+    name: /^x-|(?:cookie|authorization|api[_-]?key)$/i,
     read: readUnlessName,
   },
   { first: QUOTES, link: NEXT_IN_LIST, read: readIfRandom },

@@ -39,6 +39,8 @@ const GO_FIELD = /^(?:[A-Z][a-z]{2,20}){1,4}:\S*(?:\}| [A-Z]\w*:)/;
 /** `?code=SUMMER25` is a coupon, and `?code=ERR_HTTP2_PING` an error. */
 const NO_CONSTANT = /^(?![A-Z\d]{1,15}(?:[_-][A-Z\d]{1,10}){0,4}(?![\w%/.-]))/;
 const LONG_MIXED_CASE = /^(?=\w*[a-z])(?=\w*[A-Z])[A-Za-z\d]{18}/;
+/** Logfmt prints an empty value as nothing: `token= err=…`. */
+const CAUSE_FIELD = /^(?:err|error|msg|reason)=/;
 const HTTP_STATUS = /^[45]\d\d(?:\s|$)/;
 const OPENING = pattern('iy')`(?:[[(]\s*)?${QUOTE}?${AUTH_SCHEME}?`;
 const PEEK_LENGTH = 96;
@@ -63,6 +65,7 @@ export function isHarmless(peek: string, field: Field): boolean {
     peek.startsWith(MASK) ||
     !IS_SECRET[field.kind](peek, field) ||
     NO_SECRET.test(peek) ||
+    (field.link === '= ' && CAUSE_FIELD.test(peek)) ||
     isSourceCode(peek, field)
   );
 }

@@ -4,6 +4,7 @@ import { formsAt } from './forms';
 import { kindOfName, NAME_STEMS, type NameKind } from './names';
 import { lookBack, matchesAt, skip, type Span } from './scan';
 import type { Finding, Rule } from './scanner';
+import { tailOf } from './tail';
 
 const LONGEST_NAME = 80;
 const NAME_CHARACTERS = alphabetLike(/[\w.-]/);
@@ -11,10 +12,6 @@ const NAME_CHARACTERS = alphabetLike(/[\w.-]/);
 const ESCAPE = /\\(?:[nrt]|u00[\da-f]{2})|%[\da-f]{2}/iy;
 /** Names that are written as two words. */
 const FIRST_WORD = /(?<=\b((?:api|access|secret|private|unexpected|cache) ))/iy;
-/** A value's first word is no name, whatever it says, unless something is assigned to it. */
-const OPENING_WORD = /(?:bearer )?[\w.-]+(?![\w.-]| ?[:=])/iy;
-/** Room for a name, its link and the first word of its value. */
-const LONGEST_TAIL = 200;
 
 /** The value that stands after a name such as `password` or `x-api-key`. */
 export const NAMED_VALUE: Rule = { cues: NAME_STEMS, read: readNamedValue };
@@ -28,13 +25,7 @@ function readNamedValue(text: string, stem: number): Finding {
   if (!value) return { start: end, end };
   // A link may pass over other fields: Cookie(token=…, value=…)
   const link = { start: end, end: value.start };
-  return { start: value.start, end: value.end, unread: [link, tailOf(text, value)] };
-}
-
-/** A value may run on over the next name, and stop short of its value: `token: a;password: b`. */
-function tailOf(text: string, { start, end }: Span): Span {
-  const afterWord = skip(OPENING_WORD, text, start);
-  return { start: Math.max(afterWord > end ? start : afterWord, end - LONGEST_TAIL), end };
+  return { start: value.start, end: value.end, retryIn: [link, tailOf(text, value)] };
 }
 
 function nameStart(text: string, stem: number): number {

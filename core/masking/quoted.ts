@@ -43,7 +43,7 @@ function readOneString(text: string, index: number): Enclosed | null {
   const start = endOf(opener);
 
   for (let at = start; at < text.length; at += 1) {
-    if (text[at] === '\n') return overSeveralLines(text, start, at, closer);
+    if (text[at] === '\n') return overSeveralLines(text, start, at, mark);
     if (text[at] !== closer[0] || !text.startsWith(closer, at)) continue;
     const after = at + closer.length;
     const backslashes = backslashesBefore(text, at);
@@ -58,15 +58,15 @@ function readOneString(text: string, index: number): Enclosed | null {
 }
 
 /** A string goes on past its line only if the very next quote ends a line. Otherwise it was cut. */
-function overSeveralLines(
-  text: string,
-  start: number,
-  lineBreak: number,
-  closer: string,
-): Enclosed {
-  const next = text.indexOf(closer, lineBreak);
+function overSeveralLines(text: string, start: number, lineBreak: number, mark: string): Enclosed {
+  const closer = CLOSERS[mark] ?? mark;
+  // No farther than the next opener, or each unclosed curly quote would read all the rest.
+  const reopened = text.indexOf(mark, lineBreak);
+  const lines = text.slice(lineBreak, reopened < 0 ? text.length : reopened + mark.length);
+  const next = lineBreak + lines.indexOf(closer);
   const after = next + closer.length;
-  if (next >= 0 && matchesAt(AFTER_LAST_LINE, text, after)) return { start, end: next, after };
+  if (next > lineBreak && matchesAt(AFTER_LAST_LINE, text, after))
+    return { start, end: next, after };
   const end = text[lineBreak - 1] === '\r' ? lineBreak - 1 : lineBreak;
   return { start, end, after: end };
 }

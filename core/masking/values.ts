@@ -28,7 +28,7 @@ const MORE_WORDS = / \w{1,80}(?![\w:=-])/y;
 
 /**
  * The secret that starts at `index`, or null if what stands there is harmless. That is decided on
- * a short peek, so whatever is read at length is also hidden, and no text is read twice.
+ * a short peek, so whatever is read at length is also hidden, and the time stays linear.
  */
 export function readValue(text: string, index: number, field: Field): Span | null {
   const start = skip(TYPE_LABEL, text, index);

@@ -4,6 +4,7 @@ export const AWKWARD_UNITS = {
   'names with no value': 'token ',
   'nothing but secrets': 'token=abc&',
   'unclosed quotes': 'password="a ',
+  'unclosed curly quotes': 'token=“a\n',
   'unclosed brackets': 'secret:[{',
   'unclosed tags': '<token> ',
   'names inside links': `${'Secret( '.repeat(25)}value="${'a'.repeat(2000)}")`,
