@@ -47,10 +47,8 @@ export function createApi(connection: Connection, setup: ApiSetup): Api {
   }
 
   async function send(request: ApiRequest, options: SendOptions): Promise<Answer> {
-    const { signal, lane, maxBytes, onProgress } = options;
+    const { signal, maxBytes, onProgress } = options;
     const { method = 'GET' } = request;
-    // A check holds a slot and a write its outcome, so only what the user reads may take longer.
-    const patient = method === 'GET' && !lane;
     const url = endpoint + targetOf(request);
     const body = request.body && stringifyJson(request.body);
     const key = request.anonymous ? null : await usableKey();
@@ -69,16 +67,7 @@ export function createApi(connection: Connection, setup: ApiSetup): Api {
 
     checkMayLeave(signal);
     options.beforeSend?.();
-    const reply = await transport({
-      method,
-      url,
-      headers,
-      body,
-      signal,
-      maxBytes,
-      patient,
-      onProgress,
-    });
+    const reply = await transport({ method, url, headers, body, signal, maxBytes, onProgress });
 
     const answer = toAnswer(reply, key ? [key] : []);
     if (!answer.failure) installation.lastSuccessAt = Date.now();

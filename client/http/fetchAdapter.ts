@@ -7,7 +7,7 @@ export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 export const MAX_REPLY_BYTES = 64 * 1024 * 1024;
 
 /** A reply that is still arriving says so each time that it has grown by this much. */
-export const PROGRESS_BYTES = 16_000;
+const PROGRESS_BYTES = 16_000;
 export type OnProgress = (receivedBytes: number) => void;
 
 /** The only ones that the client reads. Axios goes over each header that it is given several times. */
@@ -22,7 +22,7 @@ export type ReplyHeaders = Partial<Record<(typeof WANTED_HEADERS)[number], strin
 export function fetchAdapter(
   fetch: Fetch,
   sentHeaders: Record<string, string>,
-  onProgress: OnProgress,
+  onProgress?: OnProgress,
 ): AxiosAdapter {
   return async (config) => {
     const response = await fetch(config.url ?? '', {
@@ -57,8 +57,7 @@ async function readText(
   const declaredBytes = Number(headers.get('content-length'));
   checkSize(declaredBytes, maxBytes);
   const sizeIsKnown = declaredBytes > 0 && !headers.has('content-encoding');
-  const reader =
-    sizeIsKnown && declaredBytes <= PROGRESS_BYTES ? undefined : response.body?.getReader();
+  const reader = sizeIsKnown && !onProgress ? undefined : response.body?.getReader();
   if (!reader) return response.text();
 
   const decoder = new TextDecoder();

@@ -12,8 +12,6 @@ export interface HttpRequest {
   body?: string;
   signal?: AbortSignal;
   maxBytes?: number;
-  /** Whether progress starts the deadline again. */
-  patient?: boolean;
   onProgress?: OnProgress;
 }
 
@@ -31,7 +29,7 @@ export type Transport = (request: HttpRequest) => Promise<HttpReply>;
 export function createTransport(fetch: Fetch): Transport {
   let axios: Axios | undefined;
 
-  return ({ method, url, headers, body, signal, maxBytes, patient, onProgress }) =>
+  return ({ method, url, headers, body, signal, maxBytes, onProgress }) =>
     new Promise((resolve, reject) => {
       // Made late, to keep axios out of the launch, and without its defaults, which round 64-bit integers.
       axios ??= new Axios({});
@@ -47,14 +45,9 @@ export function createTransport(fetch: Fetch): Transport {
         connection.abort();
       };
       const cancel = (): void => fail('cancelled');
-      const timeOut = (): void => fail('timeout');
-      let deadline = setTimeout(timeOut, DEADLINE_MS);
+      const deadline = setTimeout(() => fail('timeout'), DEADLINE_MS);
       const noteProgress: OnProgress = (receivedBytes) => {
-        if (connection.signal.aborted) return;
-        onProgress?.(receivedBytes);
-        if (!patient) return;
-        clearTimeout(deadline);
-        deadline = setTimeout(timeOut, DEADLINE_MS);
+        if (!connection.signal.aborted) onProgress?.(receivedBytes);
       };
       signal?.addEventListener('abort', cancel);
 
@@ -63,7 +56,7 @@ export function createTransport(fetch: Fetch): Transport {
         .request<string>({
           method,
           url,
-          adapter: fetchAdapter(fetch, headers, noteProgress),
+          adapter: fetchAdapter(fetch, headers, onProgress && noteProgress),
           data: body,
           signal: connection.signal,
           maxContentLength: maxBytes,
