@@ -1,8 +1,14 @@
 import { perRuntime, type Runtime } from '../runtime';
 
 const LULL_MS = 6;
+const MOMENT_MS = 15;
 
 const arrivalsOf = perRuntime(() => ({ count: 0 }));
+
+/** Long enough for the replies that have already come to be read. */
+export function aMoment(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, MOMENT_MS));
+}
 
 /**
  * Call it at a round's first reply. It resolves once other servers' first replies have stopped

@@ -18,7 +18,7 @@ import type { Runtime } from '../runtime';
 import { clientFor } from '../servers';
 import { dropWaitingChecks, outcomeOf } from './background';
 import { noteIfHidden, unlessHidden } from './hiddenOnCloud';
-import { lullInReplies } from './lull';
+import { aMoment, lullInReplies } from './lull';
 import { checkQueues, readingOf } from './queueChecks';
 import { runSlowChecks } from './slowChecks';
 import { updateSnapshot } from './snapshots';
@@ -62,7 +62,8 @@ export async function checkServer(
   }
 
   async function readQueues(): Promise<boolean> {
-    await lull;
+    // After the ping, or the queues would ask for the version too.
+    await Promise.all([lull, mayPing]);
     // What another project of the host has read since this round began is new enough for it.
     const maxAgeMs = Math.max(queuesMaxAgeMs, Date.now() - startedAt);
     return !rateLimited && !signal.aborted && checkQueues(runtime, server, maxAgeMs);
@@ -80,8 +81,11 @@ export async function checkServer(
     if (check.state === 'pass' && server.kind === 'selfHosted') queuesRead ??= readQueues();
   });
 
-  const lull = Promise.race(services).then(() => lullInReplies(runtime));
-  const pinged = lull.then(() => outcomeOf(client.ping(options)));
+  const firstReply = Promise.race(services);
+  const lull = firstReply.then(() => lullInReplies(runtime));
+  // A large fleet's lull comes late. One request that goes ahead of it saves a round trip at the end.
+  const mayPing = Promise.race([lull, firstReply.then(aMoment)]);
+  const pinged = mayPing.then(() => outcomeOf(client.ping(options)));
 
   await Promise.all(services);
   if (everyServiceGave(round.services, ({ kind }) => kind === 'timeout')) {

@@ -217,3 +217,11 @@ describe('the time and certificate checks', () => {
     expect(shop.verdict()).toMatchObject({ status: 'healthy', stale: false });
   });
 });
+
+test('a first round asks for the version once, though the queues need it too', async () => {
+  const fleet = createFleet({ delayMs: 100 });
+  const shop = await fleet.add('shop.test');
+  await fleet.watch(SECOND);
+  expect(shop.says()).toBe('healthy');
+  expect(shop.asked(/version/)).toBe(1);
+});
