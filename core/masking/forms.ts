@@ -201,6 +201,12 @@ const USUAL_FORMS: Form[] = [
     name: /^x-|(?:cookie|authorization|api[_-]?key)$/i,
     read: readUnlessName,
   },
+  {
+    first: QUOTES,
+    link: sticky`${NEXT_IN_LIST}(?=${QUOTE}\w{1,80}[!#$%*^])`,
+    name: /(?:secret|token|password)$/i,
+    read: readValue,
+  },
   { first: QUOTES, link: NEXT_IN_LIST, read: readIfRandom },
   // SQL's PASSWORD '…', and sentences like it
   { first: ' ', link: / (?=["'][^\s"'])/y, name: /^(?:password|api key)$/i, read: readValue },

@@ -1,7 +1,7 @@
 import { type Enclosed, matchesAt, skip, type Span } from './scan';
 
-/** A value's first word, or the token after its Bearer, is no name unless a value follows it. */
-const OPENING_WORD = /(?:bearer )?[\w.-]+(?![\w.-]| ?[:=]|\] =>|\\?["']: ?\\?["'])/iy;
+/** A value's first word, or its Bearer token, is no name unless it is a flag or has a value. */
+const OPENING_WORD = /(?!--)(?:bearer )?[\w.-]+(?![\w.-]| ?[:=]|\] =>|\\?["']: ?\\?["'])/iy;
 const ANOTHER_VALUE = / =>|: ?\\?["']/y;
 /** Room for a name, its link and the first word of its value. */
 const LONGEST_TAIL = 200;

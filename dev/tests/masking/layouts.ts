@@ -40,6 +40,7 @@ export const LAYOUTS: Record<string, string[]> = {
     '{"step":1,"token":"§\n{"step":2}',
   ],
   pairs: [
+    "[ 'host', 'a', 'secret', '«blue%§»', 'n', '1' ]",
     "[ 'host', 'a', 'apiKey', '§', 'error', 'timeout' ]",
     '[{"value":"§","name":"x-api-key"},{"value":"a.test","name":"host"}]',
     '[{"name":"authorization","value":"«Bearer §»"},{"name":"host","value":"a.test"}]',
@@ -270,6 +271,7 @@ export const LAYOUTS: Record<string, string[]> = {
     '<input name="token" secret="§" value="§">',
     'token: «§;password:» "§"',
     'jwt: «secret» = §',
+    'run token= «--cookie» «sid=§»',
     'Array ( [token] =>  [«secret»] => § )',
     'Array ( [cookie] => «sid=§; token=» [«password»] => § )',
     'token: "«password»": "§"',
