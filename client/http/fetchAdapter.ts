@@ -6,8 +6,6 @@ export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 /** Above a full page of the largest runs that Appwrite stores. */
 export const MAX_REPLY_BYTES = 64 * 1024 * 1024;
 
-/** A reply that is still arriving says so each time that it has grown by this much. */
-const PROGRESS_BYTES = 16_000;
 export type OnProgress = (receivedBytes: number) => void;
 
 /** The only ones that the client reads. Axios goes over each header that it is given several times. */
@@ -63,15 +61,11 @@ async function readText(
   const decoder = new TextDecoder();
   let text = '';
   let bytes = 0;
-  let reported = 0;
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
     bytes += chunk.value.length;
     checkSize(bytes, maxBytes);
     text += decoder.decode(chunk.value, { stream: true });
-    if (bytes - reported >= PROGRESS_BYTES) {
-      reported = bytes;
-      onProgress?.(bytes);
-    }
+    onProgress?.(bytes);
   }
   return text + decoder.decode();
 }

@@ -8,15 +8,23 @@ interface Exported {
   filesEndingIn: (suffix: string) => string[];
 }
 
-/** Runs `expo export` on a project, into a folder that lasts until this process ends. */
-export function exportApp(project: string, options: string[]): Exported {
+/** It lasts until this process ends. */
+export function temporaryFolder(): string {
   const folder = mkdtempSync(join(tmpdir(), 'midwatch-export-'));
   process.on('exit', () => rmSync(folder, { recursive: true }));
-  execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', '--output-dir', folder, ...options],
-    { cwd: project, stdio: ['ignore', 'ignore', 'inherit'] },
-  );
+  return folder;
+}
+
+export function runExpo(project: string, command: string[]): void {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...command], {
+    cwd: project,
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
+
+export function exportApp(project: string, options: string[]): Exported {
+  const folder = temporaryFolder();
+  runExpo(project, ['export', '--output-dir', folder, ...options]);
   const files = readdirSync(folder, { recursive: true, encoding: 'utf8' });
   return {
     folder,

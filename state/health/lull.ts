@@ -5,9 +5,13 @@ const MOMENT_MS = 15;
 
 const arrivalsOf = perRuntime(() => ({ count: 0 }));
 
+function pause(ms: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, ms));
+}
+
 /** Long enough for the replies that have already come to be read. */
 export function aMoment(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, MOMENT_MS));
+  return pause(MOMENT_MS);
 }
 
 /**
@@ -19,6 +23,6 @@ export async function lullInReplies(runtime: Runtime): Promise<void> {
   arrivals.count += 1;
   for (let seen = 0; seen !== arrivals.count;) {
     seen = arrivals.count;
-    await new Promise((resolve) => setTimeout(resolve, LULL_MS));
+    await pause(LULL_MS);
   }
 }
